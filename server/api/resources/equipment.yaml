@@ -1,0 +1,167 @@
+paths:
+  /machines/{id}/readings:
+    get:
+      operationId: listMachineReadings
+      x-minimum-role: technician
+      parameters:
+        - { $ref: '#/components/parameters/PathId' }
+        - {
+            name: cursor,
+            in: query,
+            description: The previous page's nextCursor.,
+            schema: { type: string, maxLength: 200 },
+          }
+      responses:
+        '200':
+          description: 100 readings, newest first, including voided ones.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReadingPage' }
+        default: { $ref: '#/components/responses/Failure' }
+components:
+  schemas:
+    ErrorCode:
+      enum: [unit_number_taken]
+    MachineStatus: { type: string, enum: [in_service, down, retired] }
+    UnitNumber: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+    Hours: { type: number, format: double, minimum: 0, maximum: 9999999 }
+    Machine:
+      type: object
+      required:
+        [
+          id,
+          companyId,
+          unitNumber,
+          serial,
+          make,
+          model,
+          year,
+          description,
+          status,
+          ownerCustomerId,
+          lastMeterHours,
+          averageDailyHours,
+          createdAt,
+          version,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        companyId: { $ref: '#/components/schemas/Id' }
+        unitNumber: { type: string }
+        serial: { type: string }
+        make: { type: string }
+        model: { type: string }
+        year: { type: integer, nullable: true }
+        description: { type: string }
+        status: { $ref: '#/components/schemas/MachineStatus' }
+        ownerCustomerId: { $ref: '#/components/schemas/NullableId' }
+        lastMeterHours: { type: number, format: double, nullable: true }
+        averageDailyHours:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: Usage over the 90 days before the latest reading.,
+          }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        version: { $ref: '#/components/schemas/Version' }
+    MeterReading:
+      type: object
+      required: [id, machineId, hours, takenAt, byUserId, sourceJobId, replacedMeterHours, isVoided]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        machineId: { $ref: '#/components/schemas/Id' }
+        hours: { type: number, format: double }
+        takenAt: { $ref: '#/components/schemas/Instant' }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        sourceJobId: { $ref: '#/components/schemas/NullableId' }
+        replacedMeterHours:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: The final value of the meter that this reading's meter replaced.,
+          }
+        isVoided: { type: boolean }
+    ReadingPage:
+      type: object
+      required: [readings, nextCursor]
+      properties:
+        readings: { type: array, items: { $ref: '#/components/schemas/MeterReading' } }
+        nextCursor: { type: string, nullable: true }
+    OperationPayloads:
+      properties:
+        createMachine: { $ref: '#/components/schemas/CreateMachinePayload' }
+        updateMachine: { $ref: '#/components/schemas/UpdateMachinePayload' }
+        recordReading: { $ref: '#/components/schemas/RecordReadingPayload' }
+        voidReading: { $ref: '#/components/schemas/VoidReadingPayload' }
+        replaceMeter: { $ref: '#/components/schemas/ReplaceMeterPayload' }
+    CreateMachinePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required: [id, unitNumber, serial, make, model, description]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        unitNumber: { $ref: '#/components/schemas/UnitNumber' }
+        serial: { $ref: '#/components/schemas/OptionalName' }
+        make: { $ref: '#/components/schemas/OptionalName' }
+        model: { $ref: '#/components/schemas/OptionalName' }
+        description: { $ref: '#/components/schemas/OptionalName' }
+        year: { type: integer, minimum: 1900, maximum: 2100, nullable: true }
+        ownerCustomerId: { $ref: '#/components/schemas/NullableId' }
+    UpdateMachinePayload:
+      description: An absent field is unchanged; null clears it.
+      x-minimum-role: dispatcher
+      type: object
+      required: [machineId]
+      properties:
+        machineId: { $ref: '#/components/schemas/Id' }
+        unitNumber: { $ref: '#/components/schemas/UnitNumber' }
+        serial: { $ref: '#/components/schemas/OptionalName' }
+        make: { $ref: '#/components/schemas/OptionalName' }
+        model: { $ref: '#/components/schemas/OptionalName' }
+        description: { $ref: '#/components/schemas/OptionalName' }
+        status: { $ref: '#/components/schemas/MachineStatus' }
+        year:
+          {
+            type: integer,
+            minimum: 1900,
+            maximum: 2100,
+            nullable: true,
+            x-go-type: 'nullable.Nullable[int]',
+            x-go-type-skip-optional-pointer: true,
+            x-omitempty: true,
+          }
+        ownerCustomerId:
+          {
+            type: string,
+            format: uuid,
+            nullable: true,
+            x-go-type: 'nullable.Nullable[ID]',
+            x-go-type-skip-optional-pointer: true,
+            x-omitempty: true,
+          }
+    RecordReadingPayload:
+      x-minimum-role: technician
+      type: object
+      required: [id, machineId, hours]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        machineId: { $ref: '#/components/schemas/Id' }
+        hours: { $ref: '#/components/schemas/Hours' }
+        sourceJobId: { $ref: '#/components/schemas/NullableId' }
+    VoidReadingPayload:
+      x-minimum-role: technician
+      type: object
+      required: [readingId]
+      properties:
+        readingId: { $ref: '#/components/schemas/Id' }
+    ReplaceMeterPayload:
+      x-minimum-role: technician
+      type: object
+      required: [id, machineId, oldHours, newHours]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        machineId: { $ref: '#/components/schemas/Id' }
+        oldHours: { $ref: '#/components/schemas/Hours' }
+        newHours: { $ref: '#/components/schemas/Hours' }
