@@ -1,0 +1,64 @@
+package accounts
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"wrenchline/server/internal/apperror"
+	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/openapi"
+)
+
+const (
+	accessTokenLifetime = 15 * time.Minute
+	accessTokenIssuer   = "wrenchline"
+)
+
+type accessClaims struct {
+	jwt.RegisteredClaims
+	CompanyID uuid.UUID `json:"companyId"`
+	UserID    uuid.UUID `json:"userId"`
+}
+
+// AuthenticateToken verifies accessToken and reads the user's current role and active state.
+func (a *Authenticator) AuthenticateToken(ctx context.Context, accessToken string) (database.Actor, error) {
+	var claims accessClaims
+	_, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return a.Secret, nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(),
+		jwt.WithIssuer(accessTokenIssuer), jwt.WithTimeFunc(a.DB.Now))
+	if err != nil {
+		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is missing, invalid or expired")
+	}
+
+	actor := database.Actor{CompanyID: claims.CompanyID, UserID: claims.UserID}
+	var isActive bool
+	err = a.DB.QueryRow(ctx, `SELECT role, active FROM users WHERE company_id = $1 AND id = $2`,
+		actor.CompanyID, actor.UserID).Scan(&actor.Role, &isActive)
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token matches no user")
+	case err != nil:
+		return database.Actor{}, fmt.Errorf("read role of user %s: %w", actor.UserID, err)
+	case !isActive:
+		return database.Actor{}, errAccountInactive
+	}
+	return actor, nil
+}
+
+// IssueAccessToken signs an access token for user.
+func (a *Authenticator) IssueAccessToken(user openapi.User) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, accessClaims{
+		RegisteredClaims: jwt.RegisteredClaims{
+			Issuer:    accessTokenIssuer,
+			ExpiresAt: jwt.NewNumericDate(a.DB.Now().Add(accessTokenLifetime)),
+		},
+		CompanyID: user.CompanyID,
+		UserID:    user.ID,
+	}).SignedString(a.Secret)
+}

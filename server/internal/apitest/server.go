@@ -1,0 +1,66 @@
+// Package apitest runs the real server on its own database and calls it over HTTP. It validates every
+// response against the OpenAPI document.
+package apitest
+
+import (
+	"crypto/rand"
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"os"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"wrenchline/server/internal/application"
+	"wrenchline/server/internal/config"
+	"wrenchline/server/internal/database"
+)
+
+// Server is one running server process.
+type Server struct {
+	*application.Application
+	URL   string
+	DB    *database.DB
+	Clock *Clock
+
+	t          testing.TB
+	httpClient *http.Client
+}
+
+// StartServer starts a server on a new database, with its clock at 2026-03-02T15:00:00Z.
+func StartServer(t testing.TB) *Server {
+	t.Helper()
+	clock := &Clock{}
+	clock.SetTime(time.Date(2026, time.March, 2, 15, 0, 0, 0, time.UTC))
+	return startProcess(t, clock, config.Server{
+		Database:       config.Database{DatabaseURL: CreateDatabase(t), BcryptCost: bcrypt.MinCost},
+		RedisURL:       os.Getenv("REDIS_URL"),
+		QueueName:      "test-" + rand.Text(),
+		JWTSecret:      rand.Text() + rand.Text(),
+		PublicURL:      "https://wrenchline.example",
+		PhotoDirectory: t.TempDir(),
+	})
+}
+
+// StartReplica starts a second process with the same configuration, database and clock.
+func (s *Server) StartReplica() *Server {
+	s.t.Helper()
+	return startProcess(s.t, s.Clock, s.API.Config)
+}
+
+func startProcess(t testing.TB, clock *Clock, serverConfig config.Server) *Server {
+	t.Helper()
+	db, err := database.Connect(t.Context(), serverConfig.DatabaseURL, clock.Now)
+	require.NoError(t, err)
+	t.Cleanup(db.Close)
+
+	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
+	app, err := application.New(serverConfig, db, logger)
+	require.NoError(t, err)
+	httpServer := httptest.NewServer(app.Handler)
+	t.Cleanup(httpServer.Close)
+	return &Server{Application: app, URL: httpServer.URL, DB: db, Clock: clock, t: t, httpClient: httpServer.Client()}
+}

@@ -1,0 +1,41 @@
+// Package application assembles one server process, for the serve command and for tests.
+package application
+
+import (
+	"log/slog"
+	"net/http"
+
+	"wrenchline/server/internal/accounts"
+	"wrenchline/server/internal/config"
+	"wrenchline/server/internal/contract"
+	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/httpapi"
+	"wrenchline/server/internal/outbox"
+)
+
+// Application is the parts of one server process.
+type Application struct {
+	API     *httpapi.Server
+	Handler http.Handler
+}
+
+// New connects the parts of a server process to db.
+func New(serverConfig config.Server, db *database.DB, logger *slog.Logger) (*Application, error) {
+	apiContract, err := contract.Load()
+	if err != nil {
+		return nil, err
+	}
+	api := &httpapi.Server{
+		Config:        serverConfig,
+		Logger:        logger,
+		DB:            db,
+		Contract:      apiContract,
+		Authenticator: &accounts.Authenticator{DB: db, Secret: []byte(serverConfig.JWTSecret), BcryptCost: serverConfig.BcryptCost},
+		Outbox:        outbox.NewProcessor(db, apiContract),
+	}
+	handler, err := httpapi.NewRouter(api)
+	if err != nil {
+		return nil, err
+	}
+	return &Application{API: api, Handler: handler}, nil
+}

@@ -1,0 +1,70 @@
+// Package config reads and validates the server's environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minJWTSecretBytes = 32
+
+// Database is the configuration that every command needs.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	BcryptCost  int    `env:"BCRYPT_COST"           envDefault:"11"`
+}
+
+// Server is the configuration of the serve command.
+type Server struct {
+	Database
+	RedisURL       string   `env:"REDIS_URL,notEmpty"`
+	QueueName      string   `env:"QUEUE_NAME"          envDefault:"wrenchline"`
+	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
+	ListenAddress  string   `env:"LISTEN_ADDRESS"      envDefault:"127.0.0.1:8080"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
+	PhotoDirectory string   `env:"PHOTO_DIRECTORY"`
+	WebDirectory   string   `env:"WEB_DIRECTORY"`
+	TLSCertFile    string   `env:"TLS_CERT_FILE"`
+	TLSKeyFile     string   `env:"TLS_KEY_FILE"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+}
+
+// LoadDatabase reads the Database configuration from environment.
+func LoadDatabase(environment map[string]string) (Database, error) {
+	return env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+}
+
+// LoadServer reads and validates the Server configuration from environment.
+func LoadServer(environment map[string]string) (Server, error) {
+	server, err := env.ParseAsWithOptions[Server](env.Options{Environment: environment})
+	if err != nil {
+		return Server{}, err
+	}
+	return server, errors.Join(server.validateSecret(), server.validateTransport())
+}
+
+func (s Server) validateSecret() error {
+	if len(s.JWTSecret) < minJWTSecretBytes {
+		return fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d", len(s.JWTSecret), minJWTSecretBytes)
+	}
+	return nil
+}
+
+func (s Server) validateTransport() error {
+	host, _, err := net.SplitHostPort(s.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("LISTEN_ADDRESS %q is not host:port", s.ListenAddress)
+	}
+	if (s.TLSCertFile == "") != (s.TLSKeyFile == "") {
+		return errors.New("TLS_CERT_FILE and TLS_KEY_FILE must be set together")
+	}
+	isLoopback := host == "localhost" || net.ParseIP(host).IsLoopback()
+	if !isLoopback && s.TLSCertFile == "" && len(s.TrustedProxies) == 0 {
+		return fmt.Errorf("LISTEN_ADDRESS %q is not loopback: set TLS_CERT_FILE and TLS_KEY_FILE, "+
+			"or TRUSTED_PROXIES behind an HTTPS proxy", s.ListenAddress)
+	}
+	return nil
+}

@@ -1,0 +1,56 @@
+// Package database connects to PostgreSQL and runs the transactions that order a company's writes.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// DB is the connection pool and the clock that timestamps its transactions.
+type DB struct {
+	*pgxpool.Pool
+	clock func() time.Time
+}
+
+// Connect opens a pool to databaseURL and checks that PostgreSQL answers.
+func Connect(ctx context.Context, databaseURL string, clock func() time.Time) (*DB, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		// The parse error can quote the URL's password.
+		return nil, errors.New("DATABASE_URL is not a valid PostgreSQL connection string")
+	}
+	poolConfig.ConnConfig.RuntimeParams["timezone"] = "UTC"
+	// JIT compilation takes longer than the report queries that trigger it.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	poolConfig.AfterConnect = registerUTCTimestamps
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("PostgreSQL is unreachable; check DATABASE_URL: %w", err)
+	}
+	return &DB{Pool: pool, clock: clock}, nil
+}
+
+// Now returns the clock's time in UTC, at PostgreSQL's precision.
+func (db *DB) Now() time.Time {
+	return db.clock().UTC().Truncate(time.Microsecond)
+}
+
+func registerUTCTimestamps(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}

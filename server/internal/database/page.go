@@ -1,0 +1,55 @@
+package database
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"wrenchline/server/internal/openapi"
+)
+
+const defaultPageSize = 50
+
+// PageQuery describes one page of an office list.
+type PageQuery struct {
+	// SQL is a SELECT without ORDER BY or LIMIT.
+	SQL  string
+	Args []any
+	// SortColumns are SQL expressions, never request text. The last one must be unique.
+	SortColumns []string
+	Order       *openapi.SortOrder
+	Page        *int
+	PageSize    *int
+}
+
+// QueryPage returns the requested page and the row count of all pages.
+func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]Record, int, error) {
+	// Planning with the argument values removes unused filters such as ($2 IS NULL OR status = $2).
+	args := append([]any{pgx.QueryExecModeCacheDescribe}, query.Args...)
+
+	var totalCount int
+	if err := q.QueryRow(ctx, `SELECT count(*) FROM (`+query.SQL+`) AS list`, args...).Scan(&totalCount); err != nil {
+		return nil, 0, fmt.Errorf("count list rows: %w", err)
+	}
+
+	direction := " ASC"
+	if openapi.GetValue(query.Order) == openapi.SortOrderDesc {
+		direction = " DESC"
+	}
+	pageSize := openapi.GetValueOr(query.PageSize, defaultPageSize)
+	offset := (openapi.GetValueOr(query.Page, 1) - 1) * pageSize
+	records, err := QueryRecords[Record](ctx, q, fmt.Sprintf(`%s ORDER BY %s LIMIT %d OFFSET %d`,
+		query.SQL, strings.Join(query.SortColumns, direction+", ")+direction, pageSize, offset), args...)
+	return records, totalCount, err
+}
+
+// BuildSearchPattern returns an ILIKE pattern that matches search literally, or nil for a blank search.
+func BuildSearchPattern(search *string) *string {
+	text := strings.TrimSpace(openapi.GetValue(search))
+	if text == "" {
+		return nil
+	}
+	return new("%" + strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`).Replace(text) + "%")
+}

@@ -1,0 +1,61 @@
+// Package httpapi serves the HTTP API: the router, its middleware and one handler file per resource.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"wrenchline/server/internal/accounts"
+	"wrenchline/server/internal/apperror"
+	"wrenchline/server/internal/config"
+	"wrenchline/server/internal/contract"
+	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/openapi"
+	"wrenchline/server/internal/outbox"
+)
+
+const minCompressedBytes = 4096
+
+// Server implements the generated server interface.
+type Server struct {
+	openapi.StrictServerInterface
+	Config        config.Server
+	Logger        *slog.Logger
+	DB            *database.DB
+	Contract      *contract.Contract
+	Authenticator *accounts.Authenticator
+	Outbox        *outbox.Processor
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the handler for every route of server.
+func NewRouter(server *Server) (http.Handler, error) {
+	router := gin.New()
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(server.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
+	}
+	compressResponse := gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes),
+		gzip.WithExcludedPaths([]string{"/photos", "/push"}))
+	router.Use(server.logRequest, compressResponse, recoverPanic, setSecurityHeaders)
+	router.NoRoute(func(c *gin.Context) {
+		writeError(c, apperror.New(openapi.ErrorCodeNotFound, "no route matches the method and path"))
+	})
+
+	handler := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingError,
+		HandlerErrorFunc:         writeError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	openapi.RegisterHandlersWithOptions(router.Group("", server.enforceContract), handler, openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
+	})
+	return router, nil
+}

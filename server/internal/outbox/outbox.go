@@ -1,0 +1,96 @@
+// Package outbox answers POST /outbox: it applies each operation at most once.
+package outbox
+
+import (
+	"context"
+	"encoding/json"
+	"time"
+
+	"wrenchline/server/internal/apperror"
+	"wrenchline/server/internal/changefeed"
+	"wrenchline/server/internal/contract"
+	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/openapi"
+)
+
+// Processor applies operations.
+type Processor struct {
+	db       *database.DB
+	contract *contract.Contract
+	handlers handlerTable
+}
+
+// Result is the outcome of an operation with the current state of the records that it affected.
+type Result struct {
+	IsConflict bool
+	Changes    openapi.Changes
+}
+
+// NewProcessor returns a Processor for every operation of apiContract.
+func NewProcessor(db *database.DB, apiContract *contract.Contract) *Processor {
+	return &Processor{db: db, contract: apiContract, handlers: buildHandlerTable()}
+}
+
+// ApplyOperation applies operation, or returns its stored outcome when it is a replay. A rejected
+// operation stores nothing, so the device can retry it.
+func (p *Processor) ApplyOperation(ctx context.Context, actor database.Actor, operation openapi.Operation) (Result, error) {
+	apply, err := p.decodeOperation(operation)
+	if err != nil {
+		return Result{}, err
+	}
+
+	var record idempotencyRecord
+	err = database.RunCompanyTx(ctx, p.db, actor, func(tx *database.CompanyTx) error {
+		var isReplay bool
+		if record, isReplay, err = findRecord(ctx, tx, operation); err != nil || isReplay {
+			return err
+		}
+		if minimumRole := p.contract.GetOperationRole(operation.Op); !actor.HasRole(minimumRole) {
+			return apperror.New(openapi.ErrorCodeForbidden, "op %s requires role %s", operation.Op, minimumRole)
+		}
+		tx.Origin = buildOrigin(operation, tx.Now)
+
+		// A conflict commits, because its handler has saved the operation's text as a note.
+		err := apply(ctx, tx)
+		isConflict := apperror.HasCode(err, openapi.ErrorCodeVersionConflict)
+		if err != nil && !isConflict {
+			return err
+		}
+		record = idempotencyRecord{IsConflict: isConflict, AffectedIDs: tx.AffectedIDs}
+		return insertRecord(ctx, tx, operation, record)
+	})
+	if err != nil {
+		return Result{}, err
+	}
+
+	changes, err := changefeed.LoadRecords(ctx, p.db, actor, record.AffectedIDs)
+	return Result{IsConflict: record.IsConflict, Changes: changes}, err
+}
+
+func (p *Processor) decodeOperation(operation openapi.Operation) (applyFunc, error) {
+	bindPayload, isKnown := p.handlers[operation.Op]
+	if !isKnown {
+		return nil, apperror.NewField(openapi.ErrorCodeUnknownOperation, "op", "op %q is not implemented", operation.Op)
+	}
+	var payload any
+	if err := json.Unmarshal(operation.Payload, &payload); err != nil {
+		return nil, errMalformedPayload
+	}
+	if err := contract.ValidateValue(p.contract.GetPayloadSchema(operation.Op), payload); err != nil {
+		return nil, err
+	}
+	return bindPayload(payload)
+}
+
+func buildOrigin(operation openapi.Operation, now time.Time) database.Origin {
+	origin := database.Origin{
+		OperationID: operation.ID,
+		DeviceID:    operation.DeviceID,
+		BaseVersion: operation.BaseVersion,
+		PerformedAt: operation.PerformedAt.UTC(),
+	}
+	if origin.PerformedAt.After(now) {
+		origin.PerformedAt, origin.ClockSkew = now, origin.PerformedAt.Sub(now)
+	}
+	return origin
+}

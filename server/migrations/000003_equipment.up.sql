@@ -1,0 +1,40 @@
+CREATE TABLE machines (
+    company_id          uuid NOT NULL REFERENCES companies,
+    id                  uuid NOT NULL,
+    unit_number         text NOT NULL,
+    serial              text NOT NULL,
+    make                text NOT NULL,
+    model               text NOT NULL,
+    year                integer,
+    description         text NOT NULL,
+    status              text NOT NULL DEFAULT 'in_service' CHECK (status IN ('in_service', 'down', 'retired')),
+    owner_customer_id   uuid,
+    last_meter_hours    numeric(10, 2),
+    average_daily_hours numeric(10, 2),
+    created_at          timestamptz NOT NULL,
+    version             bigint NOT NULL,
+    PRIMARY KEY (company_id, id),
+    FOREIGN KEY (company_id, owner_customer_id) REFERENCES customers
+);
+CREATE UNIQUE INDEX machines_unit_number_key ON machines (company_id, lower(unit_number));
+CREATE INDEX ON machines (company_id, version);
+
+CREATE TABLE meter_readings (
+    company_id           uuid NOT NULL,
+    id                   uuid NOT NULL,
+    machine_id           uuid NOT NULL,
+    hours                numeric(10, 2) NOT NULL CHECK (hours >= 0),
+    taken_at             timestamptz NOT NULL,
+    -- Orders readings that have the same taken_at.
+    revision             bigint NOT NULL,
+    by_user_id           uuid NOT NULL,
+    source_job_id        uuid,
+    -- Set on the first reading of a replacement meter: the final value of the previous meter.
+    replaced_meter_hours numeric(10, 2),
+    is_voided            boolean NOT NULL DEFAULT false,
+    PRIMARY KEY (company_id, id),
+    FOREIGN KEY (company_id, machine_id) REFERENCES machines,
+    FOREIGN KEY (company_id, by_user_id) REFERENCES users
+);
+CREATE INDEX ON meter_readings (company_id, machine_id, taken_at DESC, revision DESC);
+CREATE INDEX ON meter_readings (company_id, source_job_id) WHERE source_job_id IS NOT NULL;

@@ -1,0 +1,32 @@
+CREATE TABLE pm_templates (
+    company_id  uuid NOT NULL REFERENCES companies,
+    id          uuid NOT NULL,
+    name        text NOT NULL,
+    items       jsonb NOT NULL,
+    is_archived boolean NOT NULL DEFAULT false,
+    version     bigint NOT NULL,
+    PRIMARY KEY (company_id, id)
+);
+CREATE INDEX ON pm_templates (company_id, version);
+
+CREATE TABLE pm_schedules (
+    company_id            uuid NOT NULL,
+    id                    uuid NOT NULL,
+    machine_id            uuid NOT NULL,
+    template_id           uuid NOT NULL,
+    interval_hours        numeric(10, 2) CHECK (interval_hours > 0),
+    interval_days         integer CHECK (interval_days > 0),
+    assignee_id           uuid,
+    last_done_at          timestamptz,
+    last_done_hours       numeric(10, 2),
+    included_schedule_ids uuid[] NOT NULL DEFAULT '{}',
+    is_archived           boolean NOT NULL DEFAULT false,
+    version               bigint NOT NULL,
+    PRIMARY KEY (company_id, id),
+    FOREIGN KEY (company_id, machine_id) REFERENCES machines,
+    FOREIGN KEY (company_id, template_id) REFERENCES pm_templates,
+    FOREIGN KEY (company_id, assignee_id) REFERENCES users,
+    CHECK (interval_hours IS NOT NULL OR interval_days IS NOT NULL)
+);
+CREATE INDEX ON pm_schedules (company_id, machine_id);
+CREATE INDEX ON pm_schedules (company_id, version);
