@@ -1,0 +1,3 @@
+export default function tearDownJest(): Promise<void> {
+  return globalThis.stopTestServer();
+}

@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Device time in Unix milliseconds. */
+  getTime(): number;
+}
