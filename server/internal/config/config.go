@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"net"
+	"net/url"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -30,6 +32,18 @@ type Server struct {
 	TLSCertFile    string   `env:"TLS_CERT_FILE"`
 	TLSKeyFile     string   `env:"TLS_KEY_FILE"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	MetricsAddress string   `env:"METRICS_ADDRESS"`
+	SMTP           SMTP     `                                                      envPrefix:"SMTP_"`
+	S3             S3       `                                                      envPrefix:"S3_"`
+}
+
+// S3 is the photo bucket, the alternative to PHOTO_DIRECTORY.
+type S3 struct {
+	Endpoint  url.URL `env:"ENDPOINT"`
+	Region    string  `env:"REGION"`
+	Bucket    string  `env:"BUCKET"`
+	AccessKey string  `env:"ACCESS_KEY"`
+	SecretKey string  `env:"SECRET_KEY"`
 }
 
 // LoadDatabase reads the Database configuration from environment.
@@ -43,7 +57,11 @@ func LoadServer(environment map[string]string) (Server, error) {
 	if err != nil {
 		return Server{}, err
 	}
-	return server, errors.Join(server.validateSecret(), server.validateTransport())
+	server.PublicURL = strings.TrimRight(server.PublicURL, "/")
+	return server, errors.Join(
+		server.validateSecret(), server.validateTransport(), server.validatePublicURL(),
+		server.validatePhotoStore(), server.SMTP.validateRelay(),
+	)
 }
 
 func (s Server) validateSecret() error {
@@ -67,4 +85,25 @@ func (s Server) validateTransport() error {
 			"or TRUSTED_PROXIES behind an HTTPS proxy", s.ListenAddress)
 	}
 	return nil
+}
+
+func (s Server) validatePublicURL() error {
+	if publicURL, err := url.Parse(s.PublicURL); err != nil || !isHTTPURL(*publicURL) {
+		return fmt.Errorf("PUBLIC_URL %q is not a URL such as https://service.example.com", s.PublicURL)
+	}
+	return nil
+}
+
+func (s Server) validatePhotoStore() error {
+	if (s.PhotoDirectory == "") == (s.S3.Bucket == "") {
+		return errors.New("exactly one of PHOTO_DIRECTORY and S3_BUCKET must be set")
+	}
+	if s.S3.Bucket != "" && (!isHTTPURL(s.S3.Endpoint) || s.S3.AccessKey == "" || s.S3.SecretKey == "") {
+		return errors.New("S3_BUCKET requires S3_ENDPOINT (a URL such as https://s3.example.com), S3_ACCESS_KEY and S3_SECRET_KEY")
+	}
+	return nil
+}
+
+func isHTTPURL(address url.URL) bool {
+	return (address.Scheme == "https" || address.Scheme == "http") && address.Host != ""
 }
