@@ -38,3 +38,19 @@ CREATE TABLE meter_readings (
 );
 CREATE INDEX ON meter_readings (company_id, machine_id, taken_at DESC, revision DESC);
 CREATE INDEX ON meter_readings (company_id, source_job_id) WHERE source_job_id IS NOT NULL;
+CREATE INDEX meter_readings_replacements_idx ON meter_readings (company_id, machine_id)
+    WHERE replaced_meter_hours IS NOT NULL;
+
+-- The unvoided readings. current_meter_hours converts each one to the scale of the meter that is
+-- installed now, so that readings from before and after a replacement can be subtracted.
+CREATE VIEW valid_readings AS
+SELECT company_id, id, machine_id, hours, taken_at, revision,
+    hours + coalesce((
+        SELECT sum(replacement.hours - replacement.replaced_meter_hours)
+        FROM meter_readings AS replacement
+        WHERE replacement.company_id = reading.company_id AND replacement.machine_id = reading.machine_id
+            AND replacement.replaced_meter_hours IS NOT NULL AND NOT replacement.is_voided
+            AND (replacement.taken_at, replacement.revision) > (reading.taken_at, reading.revision)
+    ), 0) AS current_meter_hours
+FROM meter_readings AS reading
+WHERE NOT is_voided;

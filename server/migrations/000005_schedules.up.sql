@@ -17,8 +17,18 @@ CREATE TABLE pm_schedules (
     interval_hours        numeric(10, 2) CHECK (interval_hours > 0),
     interval_days         integer CHECK (interval_days > 0),
     assignee_id           uuid,
-    last_done_at          timestamptz,
+    last_done_at          timestamptz NOT NULL,
+    -- On the scale of the current meter, so it can be negative after a replacement.
     last_done_hours       numeric(10, 2),
+    -- The position in the reading order whose meter value is last_done_hours. NULL when a dispatcher
+    -- entered last_done_hours.
+    baseline_at           timestamptz,
+    baseline_revision     bigint,
+    baseline_reading_id   uuid,
+    -- Set when the baseline reading is voided: a reading taken by this time replaces it.
+    correction_deadline   timestamptz,
+    -- Set when a dispatcher cancels a due job: no job is created before this date.
+    postponed_until       date,
     included_schedule_ids uuid[] NOT NULL DEFAULT '{}',
     is_archived           boolean NOT NULL DEFAULT false,
     version               bigint NOT NULL,
