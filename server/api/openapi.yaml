@@ -169,6 +169,49 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Failure"
+  /customers:
+    get:
+      operationId: listCustomers
+      summary: Searches names, billing emails, contacts and sites.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: isArchived
+          in: query
+          schema:
+            type: boolean
+            default: false
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/CustomerSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of customers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CustomerPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /customers/{id}:
+    get:
+      operationId: getCustomer
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The customer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CustomerDetail"
+        default:
+          $ref: "#/components/responses/Failure"
   /machines/{id}/readings:
     get:
       operationId: listMachineReadings
@@ -498,6 +541,7 @@ components:
         - email_taken
         - last_administrator
         - current_password_incorrect
+        - customer_name_taken
         - unit_number_taken
         - findings_required
         - timer_running
@@ -645,6 +689,28 @@ components:
           $ref: "#/components/schemas/Role"
         active:
           type: boolean
+    CustomerSort:
+      type: string
+      enum:
+        - name
+        - billingEmail
+        - paymentTermsDays
+    CustomerEmail:
+      type: string
+      maxLength: 254
+      pattern: ^\s*([^@\s,;<>]+@[^@\s,;<>]+)?\s*$
+    CustomerPhone:
+      type: string
+      maxLength: 50
+    CustomerAddress:
+      type: string
+      maxLength: 500
+    CustomerTermsDays:
+      description: Null selects the company's terms.
+      type: integer
+      minimum: 0
+      maximum: 365
+      nullable: true
     CustomerContact:
       type: object
       required:
@@ -658,11 +724,9 @@ components:
         name:
           $ref: "#/components/schemas/RequiredName"
         phone:
-          type: string
-          maxLength: 50
+          $ref: "#/components/schemas/CustomerPhone"
         email:
-          type: string
-          maxLength: 254
+          $ref: "#/components/schemas/CustomerEmail"
     CustomerSite:
       type: object
       required:
@@ -676,8 +740,7 @@ components:
         name:
           $ref: "#/components/schemas/RequiredName"
         address:
-          type: string
-          maxLength: 500
+          $ref: "#/components/schemas/CustomerAddress"
         contactId:
           $ref: "#/components/schemas/NullableId"
     Customer:
@@ -707,6 +770,176 @@ components:
           type: boolean
         version:
           $ref: "#/components/schemas/Version"
+    CustomerDetail:
+      description: A customer as the office sees it.
+      type: object
+      required:
+        - id
+        - name
+        - billingAddress
+        - billingEmail
+        - paymentTermsDays
+        - isTaxExempt
+        - contacts
+        - sites
+        - isArchived
+        - openCallCount
+        - machineCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        billingAddress:
+          type: string
+        billingEmail:
+          type: string
+        paymentTermsDays:
+          $ref: "#/components/schemas/CustomerTermsDays"
+        isTaxExempt:
+          type: boolean
+        contacts:
+          type: array
+          items:
+            $ref: "#/components/schemas/CustomerContact"
+        sites:
+          type: array
+          items:
+            $ref: "#/components/schemas/CustomerSite"
+        isArchived:
+          type: boolean
+        openCallCount:
+          type: integer
+        machineCount:
+          type: integer
+          description: Owned machines that are not retired.
+    CustomerPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CustomerDetail"
+        totalCount:
+          type: integer
+    OperationPayloads:
+      properties:
+        saveCustomer:
+          $ref: "#/components/schemas/SaveCustomerPayload"
+        archiveCustomer:
+          $ref: "#/components/schemas/ArchiveCustomerPayload"
+        createMachine:
+          $ref: "#/components/schemas/CreateMachinePayload"
+        updateMachine:
+          $ref: "#/components/schemas/UpdateMachinePayload"
+        recordReading:
+          $ref: "#/components/schemas/RecordReadingPayload"
+        voidReading:
+          $ref: "#/components/schemas/VoidReadingPayload"
+        replaceMeter:
+          $ref: "#/components/schemas/ReplaceMeterPayload"
+        createCall:
+          $ref: "#/components/schemas/CreateCallPayload"
+        updateCall:
+          $ref: "#/components/schemas/UpdateCallPayload"
+        assignJob:
+          $ref: "#/components/schemas/AssignJobPayload"
+        startTimer:
+          $ref: "#/components/schemas/StartTimerPayload"
+        stopTimer:
+          $ref: "#/components/schemas/StopTimerPayload"
+        saveLaborEntry:
+          $ref: "#/components/schemas/SaveLaborEntryPayload"
+        removeLaborEntry:
+          $ref: "#/components/schemas/RemoveLaborEntryPayload"
+        saveFindings:
+          $ref: "#/components/schemas/SaveFindingsPayload"
+        completeCall:
+          $ref: "#/components/schemas/CompleteCallPayload"
+        holdCall:
+          $ref: "#/components/schemas/HoldCallPayload"
+        resumeCall:
+          $ref: "#/components/schemas/ResumeCallPayload"
+        cancelJob:
+          $ref: "#/components/schemas/CancelJobPayload"
+        reopenCall:
+          $ref: "#/components/schemas/ReopenCallPayload"
+        addPart:
+          $ref: "#/components/schemas/AddPartPayload"
+        removePart:
+          $ref: "#/components/schemas/RemovePartPayload"
+        flagDamage:
+          $ref: "#/components/schemas/FlagDamagePayload"
+        reviewDamage:
+          $ref: "#/components/schemas/ReviewDamagePayload"
+        removePhoto:
+          $ref: "#/components/schemas/RemovePhotoPayload"
+        signJob:
+          $ref: "#/components/schemas/SignJobPayload"
+        saveTemplate:
+          $ref: "#/components/schemas/SaveTemplatePayload"
+        archiveTemplate:
+          $ref: "#/components/schemas/ArchiveTemplatePayload"
+        createSchedule:
+          $ref: "#/components/schemas/CreateSchedulePayload"
+        updateSchedule:
+          $ref: "#/components/schemas/UpdateSchedulePayload"
+        archiveSchedule:
+          $ref: "#/components/schemas/ArchiveSchedulePayload"
+        startService:
+          $ref: "#/components/schemas/StartServicePayload"
+        answerChecklistItem:
+          $ref: "#/components/schemas/AnswerChecklistItemPayload"
+        addChecklistItem:
+          $ref: "#/components/schemas/AddChecklistItemPayload"
+        completePmJob:
+          $ref: "#/components/schemas/CompletePmJobPayload"
+      description: Maps each `op` to the schema of its payload.
+      type: object
+    SaveCustomerPayload:
+      description: Creates the customer or replaces its fields. An absent field is empty.
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          $ref: "#/components/schemas/RequiredName"
+        billingAddress:
+          $ref: "#/components/schemas/CustomerAddress"
+        billingEmail:
+          $ref: "#/components/schemas/CustomerEmail"
+        paymentTermsDays:
+          $ref: "#/components/schemas/CustomerTermsDays"
+        isTaxExempt:
+          type: boolean
+        contacts:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/CustomerContact"
+        sites:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/CustomerSite"
+    ArchiveCustomerPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - customerId
+        - isArchived
+      properties:
+        customerId:
+          $ref: "#/components/schemas/Id"
+        isArchived:
+          type: boolean
     MachineStatus:
       type: string
       enum:
@@ -820,76 +1053,6 @@ components:
         nextCursor:
           type: string
           nullable: true
-    OperationPayloads:
-      properties:
-        createMachine:
-          $ref: "#/components/schemas/CreateMachinePayload"
-        updateMachine:
-          $ref: "#/components/schemas/UpdateMachinePayload"
-        recordReading:
-          $ref: "#/components/schemas/RecordReadingPayload"
-        voidReading:
-          $ref: "#/components/schemas/VoidReadingPayload"
-        replaceMeter:
-          $ref: "#/components/schemas/ReplaceMeterPayload"
-        createCall:
-          $ref: "#/components/schemas/CreateCallPayload"
-        updateCall:
-          $ref: "#/components/schemas/UpdateCallPayload"
-        assignJob:
-          $ref: "#/components/schemas/AssignJobPayload"
-        startTimer:
-          $ref: "#/components/schemas/StartTimerPayload"
-        stopTimer:
-          $ref: "#/components/schemas/StopTimerPayload"
-        saveLaborEntry:
-          $ref: "#/components/schemas/SaveLaborEntryPayload"
-        removeLaborEntry:
-          $ref: "#/components/schemas/RemoveLaborEntryPayload"
-        saveFindings:
-          $ref: "#/components/schemas/SaveFindingsPayload"
-        completeCall:
-          $ref: "#/components/schemas/CompleteCallPayload"
-        holdCall:
-          $ref: "#/components/schemas/HoldCallPayload"
-        resumeCall:
-          $ref: "#/components/schemas/ResumeCallPayload"
-        cancelJob:
-          $ref: "#/components/schemas/CancelJobPayload"
-        reopenCall:
-          $ref: "#/components/schemas/ReopenCallPayload"
-        addPart:
-          $ref: "#/components/schemas/AddPartPayload"
-        removePart:
-          $ref: "#/components/schemas/RemovePartPayload"
-        flagDamage:
-          $ref: "#/components/schemas/FlagDamagePayload"
-        reviewDamage:
-          $ref: "#/components/schemas/ReviewDamagePayload"
-        removePhoto:
-          $ref: "#/components/schemas/RemovePhotoPayload"
-        signJob:
-          $ref: "#/components/schemas/SignJobPayload"
-        saveTemplate:
-          $ref: "#/components/schemas/SaveTemplatePayload"
-        archiveTemplate:
-          $ref: "#/components/schemas/ArchiveTemplatePayload"
-        createSchedule:
-          $ref: "#/components/schemas/CreateSchedulePayload"
-        updateSchedule:
-          $ref: "#/components/schemas/UpdateSchedulePayload"
-        archiveSchedule:
-          $ref: "#/components/schemas/ArchiveSchedulePayload"
-        startService:
-          $ref: "#/components/schemas/StartServicePayload"
-        answerChecklistItem:
-          $ref: "#/components/schemas/AnswerChecklistItemPayload"
-        addChecklistItem:
-          $ref: "#/components/schemas/AddChecklistItemPayload"
-        completePmJob:
-          $ref: "#/components/schemas/CompletePmJobPayload"
-      description: Maps each `op` to the schema of its payload.
-      type: object
     CreateMachinePayload:
       x-minimum-role: dispatcher
       type: object

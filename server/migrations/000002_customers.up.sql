@@ -11,6 +11,13 @@ CREATE TABLE customers (
     sites              jsonb NOT NULL DEFAULT '[]',
     is_archived        boolean NOT NULL DEFAULT false,
     version            bigint NOT NULL,
+    search_text        text NOT NULL GENERATED ALWAYS AS (lower(
+        name || ' ' || billing_email
+        || jsonb_path_query_array(contacts, '$[*].name')::text
+        || jsonb_path_query_array(contacts, '$[*].phone')::text
+        || jsonb_path_query_array(contacts, '$[*].email')::text
+        || jsonb_path_query_array(sites, '$[*].name')::text
+    )) STORED,
     PRIMARY KEY (company_id, id)
 );
 CREATE UNIQUE INDEX customers_name_key ON customers (company_id, lower(name));

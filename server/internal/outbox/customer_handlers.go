@@ -1,3 +1,8 @@
 package outbox
 
-var customerHandlers = handlerTable{}
+import "wrenchline/server/internal/customers"
+
+var customerHandlers = handlerTable{
+	"saveCustomer":    newHandler(customers.SaveCustomer),
+	"archiveCustomer": newHandler(customers.ArchiveCustomer),
+}
