@@ -4,8 +4,12 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Wrenchline</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
     <div id="root"></div>
+    <aside id="notifications" aria-label="Notifications" aria-live="polite"></aside>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>
