@@ -43,83 +43,6 @@ paths:
                 $ref: "#/components/schemas/Health"
         default:
           $ref: "#/components/responses/Failure"
-  /auth/login:
-    post:
-      operationId: logIn
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/Credentials"
-      responses:
-        "200":
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Session"
-        default:
-          $ref: "#/components/responses/Failure"
-  /auth/refresh:
-    post:
-      operationId: refreshSession
-      summary: Issues a new access token. The refresh token does not rotate.
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/RefreshRequest"
-      responses:
-        "200":
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Session"
-        default:
-          $ref: "#/components/responses/Failure"
-  /auth/logout:
-    post:
-      operationId: logOut
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/RefreshRequest"
-      responses:
-        "204":
-          description: The refresh token is revoked.
-        default:
-          $ref: "#/components/responses/Failure"
-  /me/password:
-    post:
-      operationId: changePassword
-      summary: Revokes every refresh token of the user and issues a new session.
-      x-minimum-role: technician
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/PasswordChange"
-      responses:
-        "200":
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Session"
-        default:
-          $ref: "#/components/responses/Failure"
   /me/deletion-request:
     post:
       operationId: requestDeletion
@@ -130,8 +53,43 @@ paths:
         default:
           $ref: "#/components/responses/Failure"
   /users:
+    get:
+      operationId: listUsers
+      summary: Lists accounts, except those whose personal data is deleted.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: role
+          in: query
+          schema:
+            $ref: "#/components/schemas/Role"
+        - name: active
+          in: query
+          schema:
+            type: boolean
+        - name: hasDeletionRequest
+          in: query
+          schema:
+            type: boolean
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/AccountSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of accounts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountPage"
+        default:
+          $ref: "#/components/responses/Failure"
     post:
       operationId: createUser
+      summary: Issues an account. Without `password` it also issues an invitation link.
       x-minimum-role: admin
       requestBody:
         required: true
@@ -145,12 +103,13 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/User"
+                $ref: "#/components/schemas/Account"
         default:
           $ref: "#/components/responses/Failure"
   /users/{id}:
     patch:
       operationId: updateUser
+      summary: Disabling revokes the user's tokens, closes their sockets and stops their timer.
       x-minimum-role: admin
       parameters:
         - $ref: "#/components/parameters/PathId"
@@ -166,7 +125,77 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/User"
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Failure"
+  /users/{id}/password-link:
+    post:
+      operationId: issuePasswordLink
+      summary: Issues an invitation or reset link, which replaces any earlier one.
+      x-minimum-role: admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "201":
+          description: The new link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasswordLink"
+        default:
+          $ref: "#/components/responses/Failure"
+  /users/{id}/deletion-request:
+    delete:
+      operationId: dismissDeletionRequest
+      x-minimum-role: admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The request is closed and the account is unchanged.
+        default:
+          $ref: "#/components/responses/Failure"
+  /users/{id}/personal-data:
+    delete:
+      operationId: deletePersonalData
+      summary: Deletes the name, email, credentials and tokens of a user who asked for it or is disabled.
+      x-minimum-role: admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The data is deleted. Service and billing records remain.
+        default:
+          $ref: "#/components/responses/Failure"
+  /company:
+    get:
+      operationId: getCompanySettings
+      x-minimum-role: dispatcher
+      responses:
+        "200":
+          description: The settings of the user's company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CompanySettings"
+        default:
+          $ref: "#/components/responses/Failure"
+    patch:
+      operationId: updateCompanySettings
+      x-minimum-role: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanySettingsPatch"
+      responses:
+        "200":
+          description: The updated settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CompanySettings"
         default:
           $ref: "#/components/responses/Failure"
   /customers:
@@ -429,6 +458,187 @@ paths:
                 $ref: "#/components/schemas/SummaryReport"
         default:
           $ref: "#/components/responses/Failure"
+  /auth/login:
+    post:
+      operationId: logIn
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+      responses:
+        "200":
+          description: The tokens and their user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Issues a new access token. The refresh token does not rotate.
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+      responses:
+        "200":
+          description: The tokens and their user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/logout:
+    post:
+      operationId: logOut
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+      responses:
+        "204":
+          description: The refresh token is revoked.
+        default:
+          $ref: "#/components/responses/Failure"
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Revokes every refresh token of the user and issues a new session.
+      x-minimum-role: technician
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "200":
+          description: The tokens and their user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/office/login:
+    post:
+      operationId: logInOffice
+      summary: Signs in a dispatcher or an administrator and stores the refresh token in an HttpOnly cookie.
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Credentials"
+      responses:
+        "200":
+          description: The access token and its user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OfficeSession"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/office/refresh:
+    post:
+      operationId: refreshOfficeSession
+      summary: Issues an access token for the refresh token in the cookie.
+      security: []
+      x-minimum-role: anonymous
+      responses:
+        "200":
+          description: The access token and its user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OfficeSession"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/office/logout:
+    post:
+      operationId: logOutOffice
+      security: []
+      x-minimum-role: anonymous
+      responses:
+        "204":
+          description: The refresh token is revoked and its cookie is removed.
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/office/password:
+    post:
+      operationId: changeOfficePassword
+      summary: Revokes every token of the user and replaces the cookie.
+      x-minimum-role: dispatcher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "200":
+          description: The access token and its user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OfficeSession"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/password-link/inspect:
+    post:
+      operationId: inspectPasswordLink
+      summary: Describes the account of an invitation or reset link without using the link.
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordLinkToken"
+      responses:
+        "200":
+          description: The link is valid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasswordLinkAccount"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/password-link/redeem:
+    post:
+      operationId: redeemPasswordLink
+      summary: Sets the password and revokes every token of the user. A link works once.
+      security: []
+      x-minimum-role: anonymous
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordLinkRedemption"
+      responses:
+        "204":
+          description: The password is set.
+        default:
+          $ref: "#/components/responses/Failure"
   /sync:
     get:
       operationId: pullChanges
@@ -635,11 +845,10 @@ components:
         - rate_limited
         - internal_error
         - unavailable
-        - invalid_credentials
-        - account_inactive
         - email_taken
         - last_administrator
-        - current_password_incorrect
+        - user_disabled
+        - deletion_not_requested
         - customer_name_taken
         - unit_number_taken
         - part_number_taken
@@ -661,6 +870,10 @@ components:
         - machine_retired
         - photo_invalid
         - photo_too_large
+        - invalid_credentials
+        - account_inactive
+        - current_password_incorrect
+        - password_link_invalid
         - cursor_expired
         - version_conflict
         - unknown_operation
@@ -704,68 +917,6 @@ components:
           type: boolean
         version:
           $ref: "#/components/schemas/Version"
-    Company:
-      type: object
-      required:
-        - id
-        - name
-        - timeZone
-        - version
-      properties:
-        id:
-          $ref: "#/components/schemas/Id"
-        name:
-          type: string
-        timeZone:
-          type: string
-        version:
-          $ref: "#/components/schemas/Version"
-    Credentials:
-      type: object
-      required:
-        - email
-        - password
-      properties:
-        email:
-          type: string
-          minLength: 1
-          maxLength: 254
-        password:
-          type: string
-          minLength: 1
-          maxLength: 1000
-    RefreshRequest:
-      type: object
-      required:
-        - refreshToken
-      properties:
-        refreshToken:
-          type: string
-          maxLength: 200
-    Session:
-      type: object
-      required:
-        - accessToken
-        - refreshToken
-        - user
-      properties:
-        accessToken:
-          type: string
-        refreshToken:
-          type: string
-        user:
-          $ref: "#/components/schemas/User"
-    PasswordChange:
-      type: object
-      required:
-        - currentPassword
-        - newPassword
-      properties:
-        currentPassword:
-          type: string
-          maxLength: 1000
-        newPassword:
-          $ref: "#/components/schemas/Password"
     NewUser:
       type: object
       required:
@@ -792,6 +943,161 @@ components:
           $ref: "#/components/schemas/Role"
         active:
           type: boolean
+    Account:
+      allOf:
+        - $ref: "#/components/schemas/User"
+        - type: object
+          required:
+            - hasPassword
+            - lastSyncedAt
+            - deletionRequestedAt
+            - openJobCount
+            - hasRunningTimer
+          properties:
+            hasPassword:
+              type: boolean
+            lastSyncedAt:
+              $ref: "#/components/schemas/NullableInstant"
+            deletionRequestedAt:
+              $ref: "#/components/schemas/NullableInstant"
+            openJobCount:
+              type: integer
+            hasRunningTimer:
+              type: boolean
+            invitation:
+              $ref: "#/components/schemas/PasswordLink"
+    AccountSort:
+      type: string
+      enum:
+        - name
+        - email
+        - role
+        - lastSyncedAt
+        - deletionRequestedAt
+    AccountPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Account"
+        totalCount:
+          type: integer
+    PasswordLink:
+      description: Returned only by the request that issues it.
+      type: object
+      required:
+        - url
+        - expiresAt
+        - isMailed
+      properties:
+        url:
+          type: string
+        expiresAt:
+          $ref: "#/components/schemas/Instant"
+        isMailed:
+          type: boolean
+    Company:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        timeZone:
+          type: string
+        version:
+          $ref: "#/components/schemas/Version"
+    CompanySettings:
+      type: object
+      required:
+        - name
+        - address
+        - timeZone
+        - currency
+        - laborRateCents
+        - taxRatePercent
+        - isLaborTaxable
+        - arePartsTaxable
+        - paymentTermsDays
+        - firstInvoiceNumber
+        - isMailConfigured
+        - companyDate
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        timeZone:
+          type: string
+        currency:
+          type: string
+        laborRateCents:
+          type: integer
+          format: int64
+          nullable: true
+          description: Per hour. Null until it is set.
+        taxRatePercent:
+          type: number
+          format: double
+        isLaborTaxable:
+          type: boolean
+        arePartsTaxable:
+          type: boolean
+        paymentTermsDays:
+          type: integer
+        firstInvoiceNumber:
+          type: integer
+        isMailConfigured:
+          type: boolean
+        companyDate:
+          $ref: "#/components/schemas/Date"
+    CompanySettingsPatch:
+      type: object
+      properties:
+        name:
+          $ref: "#/components/schemas/RequiredName"
+        address:
+          type: string
+          maxLength: 500
+        timeZone:
+          type: string
+          maxLength: 100
+          description: An IANA name.
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: An ISO 4217 code with two decimal places.
+        laborRateCents:
+          type: integer
+          format: int64
+          minimum: 0
+          maximum: 100000000
+        taxRatePercent:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 100
+        isLaborTaxable:
+          type: boolean
+        arePartsTaxable:
+          type: boolean
+        paymentTermsDays:
+          type: integer
+          minimum: 0
+          maximum: 365
+        firstInvoiceNumber:
+          type: integer
+          minimum: 1
+          maximum: 999999999
     CustomerSort:
       type: string
       enum:
@@ -2763,6 +3069,100 @@ components:
           type: integer
         pmJobCount:
           type: integer
+    Credentials:
+      type: object
+      required:
+        - email
+        - password
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 1000
+    RefreshRequest:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 200
+    Session:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - user
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 1000
+        newPassword:
+          $ref: "#/components/schemas/Password"
+    OfficeSession:
+      type: object
+      required:
+        - accessToken
+        - user
+      properties:
+        accessToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    PasswordLinkToken:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+          maxLength: 200
+    PasswordLinkRedemption:
+      type: object
+      required:
+        - token
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 200
+        password:
+          $ref: "#/components/schemas/Password"
+    PasswordLinkAccount:
+      type: object
+      required:
+        - name
+        - email
+        - role
+        - companyName
+        - hasPassword
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        companyName:
+          type: string
+        hasPassword:
+          type: boolean
     SyncPage:
       type: object
       required:

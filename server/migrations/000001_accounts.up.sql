@@ -17,16 +17,22 @@ CREATE TABLE companies (
 ) WITH (fillfactor = 20);
 
 CREATE TABLE users (
-    company_id     uuid NOT NULL REFERENCES companies,
-    id             uuid NOT NULL,
-    name           text NOT NULL,
-    email          text,
-    role           text NOT NULL CHECK (role IN ('technician', 'dispatcher', 'admin')),
-    active         boolean NOT NULL DEFAULT true,
-    password_hash  text,
-    last_synced_at timestamptz,
-    created_at     timestamptz NOT NULL,
-    version        bigint NOT NULL,
+    company_id            uuid NOT NULL REFERENCES companies,
+    id                    uuid NOT NULL,
+    name                  text NOT NULL,
+    email                 text,
+    role                  text NOT NULL CHECK (role IN ('technician', 'dispatcher', 'admin')),
+    active                boolean NOT NULL DEFAULT true,
+    password_hash         text,
+    -- Access tokens issued before this time are invalid.
+    tokens_revoked_at     timestamptz,
+    push_tokens           text[] NOT NULL DEFAULT '{}',
+    last_synced_at        timestamptz,
+    deletion_requested_at timestamptz,
+    -- The row outlives the deletion of personal data because service and billing records refer to it.
+    is_deleted            boolean NOT NULL DEFAULT false,
+    created_at            timestamptz NOT NULL,
+    version               bigint NOT NULL,
     PRIMARY KEY (company_id, id)
 );
 -- Sign-in names no company, so an email identifies one account on the whole server.
@@ -41,6 +47,16 @@ CREATE TABLE refresh_tokens (
     FOREIGN KEY (company_id, user_id) REFERENCES users
 );
 CREATE INDEX ON refresh_tokens (company_id, user_id);
+
+-- The invitation or password-reset link of a user. A new link replaces the previous one.
+CREATE TABLE password_links (
+    company_id uuid NOT NULL,
+    user_id    uuid NOT NULL,
+    token_hash bytea NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (company_id, user_id),
+    FOREIGN KEY (company_id, user_id) REFERENCES users
+);
 
 CREATE TABLE login_failures (
     email_hash     bytea NOT NULL,

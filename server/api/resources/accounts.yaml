@@ -1,69 +1,4 @@
 paths:
-  /auth/login:
-    post:
-      operationId: logIn
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/Credentials' }
-      responses:
-        '200':
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Session' }
-        default: { $ref: '#/components/responses/Failure' }
-  /auth/refresh:
-    post:
-      operationId: refreshSession
-      summary: Issues a new access token. The refresh token does not rotate.
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/RefreshRequest' }
-      responses:
-        '200':
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Session' }
-        default: { $ref: '#/components/responses/Failure' }
-  /auth/logout:
-    post:
-      operationId: logOut
-      security: []
-      x-minimum-role: anonymous
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/RefreshRequest' }
-      responses:
-        '204': { description: The refresh token is revoked. }
-        default: { $ref: '#/components/responses/Failure' }
-  /me/password:
-    post:
-      operationId: changePassword
-      summary: Revokes every refresh token of the user and issues a new session.
-      x-minimum-role: technician
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PasswordChange' }
-      responses:
-        '200':
-          description: The tokens and their user.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Session' }
-        default: { $ref: '#/components/responses/Failure' }
   /me/deletion-request:
     post:
       operationId: requestDeletion
@@ -72,8 +7,29 @@ paths:
         '204': { description: The request is recorded and the administrators are emailed. }
         default: { $ref: '#/components/responses/Failure' }
   /users:
+    get:
+      operationId: listUsers
+      summary: Lists accounts, except those whose personal data is deleted.
+      x-minimum-role: dispatcher
+      parameters:
+        - { $ref: '#/components/parameters/Search' }
+        - { name: role, in: query, schema: { $ref: '#/components/schemas/Role' } }
+        - { name: active, in: query, schema: { type: boolean } }
+        - { name: hasDeletionRequest, in: query, schema: { type: boolean } }
+        - { name: sort, in: query, schema: { $ref: '#/components/schemas/AccountSort' } }
+        - { $ref: '#/components/parameters/Order' }
+        - { $ref: '#/components/parameters/Page' }
+        - { $ref: '#/components/parameters/PageSize' }
+      responses:
+        '200':
+          description: One page of accounts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountPage' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createUser
+      summary: Issues an account. Without `password` it also issues an invitation link.
       x-minimum-role: admin
       requestBody:
         required: true
@@ -85,11 +41,12 @@ paths:
           description: The new account.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/User' }
+              schema: { $ref: '#/components/schemas/Account' }
         default: { $ref: '#/components/responses/Failure' }
   /users/{id}:
     patch:
       operationId: updateUser
+      summary: Disabling revokes the user's tokens, closes their sockets and stops their timer.
       x-minimum-role: admin
       parameters: [{ $ref: '#/components/parameters/PathId' }]
       requestBody:
@@ -102,19 +59,42 @@ paths:
           description: The updated account.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/User' }
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
+  /users/{id}/password-link:
+    post:
+      operationId: issuePasswordLink
+      summary: Issues an invitation or reset link, which replaces any earlier one.
+      x-minimum-role: admin
+      parameters: [{ $ref: '#/components/parameters/PathId' }]
+      responses:
+        '201':
+          description: The new link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PasswordLink' }
+        default: { $ref: '#/components/responses/Failure' }
+  /users/{id}/deletion-request:
+    delete:
+      operationId: dismissDeletionRequest
+      x-minimum-role: admin
+      parameters: [{ $ref: '#/components/parameters/PathId' }]
+      responses:
+        '204': { description: The request is closed and the account is unchanged. }
+        default: { $ref: '#/components/responses/Failure' }
+  /users/{id}/personal-data:
+    delete:
+      operationId: deletePersonalData
+      summary: Deletes the name, email, credentials and tokens of a user who asked for it or is disabled.
+      x-minimum-role: admin
+      parameters: [{ $ref: '#/components/parameters/PathId' }]
+      responses:
+        '204': { description: The data is deleted. Service and billing records remain. }
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     ErrorCode:
-      enum:
-        [
-          invalid_credentials,
-          account_inactive,
-          email_taken,
-          last_administrator,
-          current_password_incorrect,
-        ]
+      enum: [email_taken, last_administrator, user_disabled, deletion_not_requested]
     Role: { type: string, enum: [technician, dispatcher, admin] }
     Email: { type: string, maxLength: 254, pattern: '^\s*[^@\s]+@[^@\s]+\s*$' }
     Password: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes in UTF-8. }
@@ -129,38 +109,6 @@ components:
         role: { $ref: '#/components/schemas/Role' }
         active: { type: boolean }
         version: { $ref: '#/components/schemas/Version' }
-    Company:
-      type: object
-      required: [id, name, timeZone, version]
-      properties:
-        id: { $ref: '#/components/schemas/Id' }
-        name: { type: string }
-        timeZone: { type: string }
-        version: { $ref: '#/components/schemas/Version' }
-    Credentials:
-      type: object
-      required: [email, password]
-      properties:
-        email: { type: string, minLength: 1, maxLength: 254 }
-        password: { type: string, minLength: 1, maxLength: 1000 }
-    RefreshRequest:
-      type: object
-      required: [refreshToken]
-      properties:
-        refreshToken: { type: string, maxLength: 200 }
-    Session:
-      type: object
-      required: [accessToken, refreshToken, user]
-      properties:
-        accessToken: { type: string }
-        refreshToken: { type: string }
-        user: { $ref: '#/components/schemas/User' }
-    PasswordChange:
-      type: object
-      required: [currentPassword, newPassword]
-      properties:
-        currentPassword: { type: string, maxLength: 1000 }
-        newPassword: { $ref: '#/components/schemas/Password' }
     NewUser:
       type: object
       required: [name, email, role]
@@ -176,3 +124,30 @@ components:
         email: { $ref: '#/components/schemas/Email' }
         role: { $ref: '#/components/schemas/Role' }
         active: { type: boolean }
+    Account:
+      allOf:
+        - { $ref: '#/components/schemas/User' }
+        - type: object
+          required: [hasPassword, lastSyncedAt, deletionRequestedAt, openJobCount, hasRunningTimer]
+          properties:
+            hasPassword: { type: boolean }
+            lastSyncedAt: { $ref: '#/components/schemas/NullableInstant' }
+            deletionRequestedAt: { $ref: '#/components/schemas/NullableInstant' }
+            openJobCount: { type: integer }
+            hasRunningTimer: { type: boolean }
+            invitation: { $ref: '#/components/schemas/PasswordLink' }
+    AccountSort: { type: string, enum: [name, email, role, lastSyncedAt, deletionRequestedAt] }
+    AccountPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Account' } }
+        totalCount: { type: integer }
+    PasswordLink:
+      description: Returned only by the request that issues it.
+      type: object
+      required: [url, expiresAt, isMailed]
+      properties:
+        url: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Instant' }
+        isMailed: { type: boolean }

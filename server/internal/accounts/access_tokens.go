@@ -32,14 +32,16 @@ func (a *Authenticator) AuthenticateToken(ctx context.Context, accessToken strin
 	_, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return a.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(),
 		jwt.WithIssuer(accessTokenIssuer), jwt.WithTimeFunc(a.DB.Now))
-	if err != nil {
+	if err != nil || claims.IssuedAt == nil {
 		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is missing, invalid or expired")
 	}
 
 	actor := database.Actor{CompanyID: claims.CompanyID, UserID: claims.UserID}
-	var isActive bool
-	err = a.DB.QueryRow(ctx, `SELECT role, active FROM users WHERE company_id = $1 AND id = $2`,
-		actor.CompanyID, actor.UserID).Scan(&actor.Role, &isActive)
+	var isActive, isRevoked bool
+	// The iat claim has a precision of one second.
+	err = a.DB.QueryRow(ctx, `
+		SELECT role, active, date_trunc('second', tokens_revoked_at) > $3 IS TRUE FROM users WHERE company_id = $1 AND id = $2`,
+		actor.CompanyID, actor.UserID, claims.IssuedAt.Time).Scan(&actor.Role, &isActive, &isRevoked)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token matches no user")
@@ -47,6 +49,8 @@ func (a *Authenticator) AuthenticateToken(ctx context.Context, accessToken strin
 		return database.Actor{}, fmt.Errorf("read role of user %s: %w", actor.UserID, err)
 	case !isActive:
 		return database.Actor{}, errAccountInactive
+	case isRevoked:
+		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is revoked")
 	}
 	return actor, nil
 }
@@ -56,6 +60,7 @@ func (a *Authenticator) IssueAccessToken(user openapi.User) (string, error) {
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, accessClaims{
 		RegisteredClaims: jwt.RegisteredClaims{
 			Issuer:    accessTokenIssuer,
+			IssuedAt:  jwt.NewNumericDate(a.DB.Now()),
 			ExpiresAt: jwt.NewNumericDate(a.DB.Now().Add(accessTokenLifetime)),
 		},
 		CompanyID: user.CompanyID,

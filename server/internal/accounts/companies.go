@@ -2,13 +2,17 @@ package accounts
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
 	_ "time/tzdata" // The binary must not depend on the host's zoneinfo files.
 
+	"github.com/bojanz/currency"
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/database"
@@ -17,7 +21,7 @@ import (
 
 // CreateCompany inserts a company with its first administrator, and returns the administrator.
 func CreateCompany(ctx context.Context, db *database.DB, name, timeZone string, admin NewAccount) (openapi.User, error) {
-	if err := validateTimeZone(timeZone); err != nil {
+	if err := validateTimeZone(ctx, db, timeZone); err != nil {
 		return openapi.User{}, err
 	}
 	admin.Role = openapi.RoleAdmin
@@ -42,10 +46,52 @@ func LoadCompany(ctx context.Context, q database.Querier, companyID uuid.UUID) (
 		`SELECT id, name, time_zone, version FROM companies WHERE id = $1`, companyID)
 }
 
-func validateTimeZone(timeZone string) error {
-	if _, err := time.LoadLocation(timeZone); err != nil || timeZone == "" || timeZone == "Local" {
-		return apperror.NewField(openapi.ErrorCodeFieldInvalid, "timeZone",
-			"timeZone %q is not an IANA name such as America/Chicago", timeZone)
+// LoadCompanySettings returns a company's settings, except IsMailConfigured, which is the server's.
+func LoadCompanySettings(ctx context.Context, db *database.DB, companyID uuid.UUID) (openapi.CompanySettings, error) {
+	return database.QueryRecord[openapi.CompanySettings](ctx, db, `
+		SELECT name, address, time_zone, currency, labor_rate_cents, tax_rate_percent, is_labor_taxable, are_parts_taxable,
+			payment_terms_days, first_invoice_number, ($2::timestamptz AT TIME ZONE time_zone)::date::text AS company_date
+		FROM companies WHERE id = $1`, companyID, db.Now())
+}
+
+// UpdateCompanySettings applies the fields present in patch.
+func UpdateCompanySettings(ctx context.Context, tx *database.CompanyTx, patch openapi.CompanySettingsPatch) error {
+	if patch.TimeZone != nil {
+		if err := validateTimeZone(ctx, tx, *patch.TimeZone); err != nil {
+			return err
+		}
+	}
+	if patch.Currency != nil {
+		if digitCount, _ := currency.GetDigits(*patch.Currency); digitCount != 2 {
+			return apperror.NewField(openapi.ErrorCodeFieldInvalid, "currency",
+				"currency %q is not an ISO 4217 code with two decimal places", *patch.Currency)
+		}
+	}
+	_, err := tx.Exec(ctx, `
+		UPDATE companies SET version = $2, name = coalesce(trim($3), name), address = coalesce(trim($4), address),
+			time_zone = coalesce($5, time_zone), currency = coalesce($6, currency),
+			labor_rate_cents = coalesce($7, labor_rate_cents), tax_rate_percent = coalesce($8, tax_rate_percent),
+			is_labor_taxable = coalesce($9, is_labor_taxable), are_parts_taxable = coalesce($10, are_parts_taxable),
+			payment_terms_days = coalesce($11, payment_terms_days), first_invoice_number = coalesce($12, first_invoice_number)
+		WHERE id = $1`,
+		tx.CompanyID, tx.Revision, patch.Name, patch.Address, patch.TimeZone, patch.Currency, patch.LaborRateCents,
+		patch.TaxRatePercent, patch.IsLaborTaxable, patch.ArePartsTaxable, patch.PaymentTermsDays, patch.FirstInvoiceNumber)
+	if err != nil {
+		return fmt.Errorf("update settings of company %s: %w", tx.CompanyID, err)
 	}
 	return nil
+}
+
+// validateTimeZone asks both Go and PostgreSQL, because each has its own copy of the time zone database.
+func validateTimeZone(ctx context.Context, q database.Querier, timeZone string) error {
+	errUnknown := apperror.NewField(openapi.ErrorCodeFieldInvalid, "timeZone",
+		"timeZone %q is not an IANA name such as America/Chicago", timeZone)
+	if _, err := time.LoadLocation(timeZone); err != nil {
+		return errUnknown
+	}
+	_, err := q.Exec(ctx, `SELECT now() AT TIME ZONE $1`, timeZone)
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == pgerrcode.InvalidParameterValue {
+		return errUnknown
+	}
+	return err
 }

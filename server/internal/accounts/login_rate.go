@@ -46,11 +46,9 @@ func checkLoginRate(ctx context.Context, db *database.DB, attempt loginAttempt) 
 }
 
 func recordLoginFailure(ctx context.Context, db *database.DB, attempt loginAttempt) error {
-	now := db.Now()
 	_, err := db.Exec(context.WithoutCancel(ctx), `
-		WITH expired AS (DELETE FROM login_failures WHERE failed_at <= $4)
 		INSERT INTO login_failures (email_hash, client_address, failed_at) VALUES (`+emailHashSQL+`, $2, $3)`,
-		attempt.email, attempt.clientAddress, now, now.Add(-loginRateWindow))
+		attempt.email, attempt.clientAddress, db.Now())
 	if err != nil {
 		return fmt.Errorf("record login failure: %w", err)
 	}

@@ -18,13 +18,17 @@ const (
 
 // HashPassword validates the length of password and returns its bcrypt hash.
 func HashPassword(password string, cost int) (string, error) {
+	return hashPasswordField("password", password, cost)
+}
+
+func hashPasswordField(field, password string, cost int) (string, error) {
 	if utf8.RuneCountInString(password) < minPasswordLength {
-		return "", apperror.NewField(openapi.ErrorCodeFieldTooShort, "password",
-			"password must have at least %d characters", minPasswordLength)
+		return "", apperror.NewField(openapi.ErrorCodeFieldTooShort, field,
+			"%s must have at least %d characters", field, minPasswordLength)
 	}
 	if len(password) > maxPasswordBytes {
-		return "", apperror.NewField(openapi.ErrorCodeFieldTooLong, "password",
-			"password must have at most %d bytes", maxPasswordBytes)
+		return "", apperror.NewField(openapi.ErrorCodeFieldTooLong, field,
+			"%s must have at most %d bytes", field, maxPasswordBytes)
 	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), cost)
 	if err != nil {

@@ -20,7 +20,10 @@ import (
 // RefreshTokenLifetime counts from the token's last use.
 const RefreshTokenLifetime = 60 * 24 * time.Hour
 
-var errAccountInactive = apperror.New(openapi.ErrorCodeAccountInactive, "account is disabled")
+var (
+	errAccountInactive    = apperror.New(openapi.ErrorCodeAccountInactive, "account is disabled")
+	errInvalidCredentials = apperror.New(openapi.ErrorCodeInvalidCredentials, "email or password is incorrect")
+)
 
 // Authenticator issues and checks tokens.
 type Authenticator struct {
@@ -29,38 +32,19 @@ type Authenticator struct {
 	BcryptCost int
 }
 
+// verifiedUser is a user with the hash that their password was checked against.
+type verifiedUser struct {
+	openapi.User
+	PasswordHash *string
+}
+
 // LogIn checks credentials and starts a session. clientAddress is the key of the rate limit.
 func (a *Authenticator) LogIn(ctx context.Context, credentials openapi.Credentials, clientAddress string) (openapi.Session, error) {
-	attempt := loginAttempt{email: strings.TrimSpace(credentials.Email), clientAddress: clientAddress}
-	if err := checkLoginRate(ctx, a.DB, attempt); err != nil {
+	user, err := a.verifyCredentials(ctx, credentials, clientAddress)
+	if err != nil {
 		return openapi.Session{}, err
 	}
-
-	type account struct {
-		openapi.User
-		PasswordHash *string
-	}
-	stored, err := database.QueryRecord[account](ctx, a.DB,
-		`SELECT `+userColumns+`, password_hash FROM users WHERE lower(email) = lower($1)`, attempt.email)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return openapi.Session{}, err
-	}
-	isPasswordCorrect := verifyPassword(stored.PasswordHash, credentials.Password, a.BcryptCost)
-
-	// Concurrent attempts all pass the first check before any of them has failed.
-	if err := checkLoginRate(ctx, a.DB, attempt); err != nil {
-		return openapi.Session{}, err
-	}
-	if !isPasswordCorrect {
-		if err := recordLoginFailure(ctx, a.DB, attempt); err != nil {
-			return openapi.Session{}, err
-		}
-		return openapi.Session{}, apperror.New(openapi.ErrorCodeInvalidCredentials, "email or password is incorrect")
-	}
-	if !stored.Active {
-		return openapi.Session{}, errAccountInactive
-	}
-	return a.startSession(ctx, stored.User)
+	return a.startSession(ctx, user)
 }
 
 // RefreshSession extends refreshToken and issues a new access token. The refresh token does not
@@ -93,15 +77,52 @@ func (a *Authenticator) LogOut(ctx context.Context, refreshToken string) error {
 	return nil
 }
 
-func (a *Authenticator) startSession(ctx context.Context, user openapi.User) (openapi.Session, error) {
+func (a *Authenticator) verifyCredentials(
+	ctx context.Context,
+	credentials openapi.Credentials,
+	clientAddress string,
+) (verifiedUser, error) {
+	attempt := loginAttempt{email: strings.TrimSpace(credentials.Email), clientAddress: clientAddress}
+	if err := checkLoginRate(ctx, a.DB, attempt); err != nil {
+		return verifiedUser{}, err
+	}
+	user, err := database.QueryRecord[verifiedUser](ctx, a.DB,
+		`SELECT `+userColumns+`, password_hash FROM users WHERE lower(email) = lower($1)`, attempt.email)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return verifiedUser{}, err
+	}
+	isPasswordCorrect := verifyPassword(user.PasswordHash, credentials.Password, a.BcryptCost)
+
+	// Concurrent attempts all pass the first check before any of them has failed.
+	if err := checkLoginRate(ctx, a.DB, attempt); err != nil {
+		return verifiedUser{}, err
+	}
+	if !isPasswordCorrect {
+		if err := recordLoginFailure(ctx, a.DB, attempt); err != nil {
+			return verifiedUser{}, err
+		}
+		return verifiedUser{}, errInvalidCredentials
+	}
+	if !user.Active {
+		return verifiedUser{}, errAccountInactive
+	}
+	return user, nil
+}
+
+// startSession fails when the password has changed since it was verified, so that no session outlives the change.
+func (a *Authenticator) startSession(ctx context.Context, user verifiedUser) (openapi.Session, error) {
 	refreshToken := rand.Text()
-	_, err := a.DB.Exec(ctx,
-		`INSERT INTO refresh_tokens (token_hash, company_id, user_id, expires_at) VALUES ($1, $2, $3, $4)`,
-		hashToken(refreshToken), user.CompanyID, user.ID, a.DB.Now().Add(RefreshTokenLifetime))
+	result, err := a.DB.Exec(ctx, `
+		INSERT INTO refresh_tokens (token_hash, company_id, user_id, expires_at)
+		SELECT $1, company_id, id, $4 FROM users WHERE company_id = $2 AND id = $3 AND password_hash = $5 FOR SHARE`,
+		hashToken(refreshToken), user.CompanyID, user.ID, a.DB.Now().Add(RefreshTokenLifetime), user.PasswordHash)
 	if err != nil {
 		return openapi.Session{}, fmt.Errorf("store refresh token: %w", err)
 	}
-	return a.buildSession(user, refreshToken)
+	if result.RowsAffected() == 0 {
+		return openapi.Session{}, errInvalidCredentials
+	}
+	return a.buildSession(user.User, refreshToken)
 }
 
 func (a *Authenticator) buildSession(user openapi.User, refreshToken string) (openapi.Session, error) {

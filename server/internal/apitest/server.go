@@ -42,6 +42,7 @@ func StartServer(t testing.TB) *Server {
 		JWTSecret:      rand.Text() + rand.Text(),
 		PublicURL:      "https://wrenchline.example",
 		PhotoDirectory: t.TempDir(),
+		SMTP:           config.SMTP{Host: "127.0.0.1", TLSMode: config.TLSModeNone, From: "office@wrenchline.example"},
 	})
 }
 

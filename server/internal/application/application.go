@@ -31,6 +31,7 @@ func New(serverConfig config.Server, db *database.DB, logger *slog.Logger) (*App
 		DB:            db,
 		Contract:      apiContract,
 		Authenticator: &accounts.Authenticator{DB: db, Secret: []byte(serverConfig.JWTSecret), BcryptCost: serverConfig.BcryptCost},
+		AccountMailer: accounts.Mailer{PublicURL: serverConfig.PublicURL, IsEnabled: serverConfig.SMTP.IsConfigured()},
 		Outbox:        outbox.NewProcessor(db, apiContract),
 	}
 	handler, err := httpapi.NewRouter(api)

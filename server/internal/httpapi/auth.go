@@ -3,13 +3,11 @@ package httpapi
 import (
 	"context"
 
-	"github.com/gin-gonic/gin"
-
 	"wrenchline/server/internal/openapi"
 )
 
 func (s *Server) LogIn(ctx context.Context, request openapi.LogInRequestObject) (openapi.LogInResponseObject, error) {
-	session, err := s.Authenticator.LogIn(ctx, *request.Body, ctx.(*gin.Context).ClientIP())
+	session, err := s.Authenticator.LogIn(ctx, *request.Body, getGinContext(ctx).ClientIP())
 	return openapi.LogIn200JSONResponse(session), err
 }
 
@@ -23,4 +21,27 @@ func (s *Server) RefreshSession(
 
 func (s *Server) LogOut(ctx context.Context, request openapi.LogOutRequestObject) (openapi.LogOutResponseObject, error) {
 	return openapi.LogOut204Response{}, s.Authenticator.LogOut(ctx, request.Body.RefreshToken)
+}
+
+func (s *Server) ChangePassword(
+	ctx context.Context,
+	request openapi.ChangePasswordRequestObject,
+) (openapi.ChangePasswordResponseObject, error) {
+	session, err := s.Authenticator.ChangePassword(ctx, getActor(ctx), *request.Body, getGinContext(ctx).ClientIP())
+	return openapi.ChangePassword200JSONResponse(session), err
+}
+
+func (s *Server) InspectPasswordLink(
+	ctx context.Context,
+	request openapi.InspectPasswordLinkRequestObject,
+) (openapi.InspectPasswordLinkResponseObject, error) {
+	account, err := s.Authenticator.InspectPasswordLink(ctx, request.Body.Token)
+	return openapi.InspectPasswordLink200JSONResponse(account), err
+}
+
+func (s *Server) RedeemPasswordLink(
+	ctx context.Context,
+	request openapi.RedeemPasswordLinkRequestObject,
+) (openapi.RedeemPasswordLinkResponseObject, error) {
+	return openapi.RedeemPasswordLink204Response{}, s.Authenticator.RedeemPasswordLink(ctx, request.Body.Token, request.Body.Password)
 }

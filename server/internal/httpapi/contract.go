@@ -22,6 +22,11 @@ func getActor(ctx context.Context) database.Actor {
 	return ctx.Value(actorKey).(database.Actor)
 }
 
+// getGinContext returns the Gin context that the generated server passes to every handler.
+func getGinContext(ctx context.Context) *gin.Context {
+	return ctx.(*gin.Context)
+}
+
 func (s *Server) enforceContract(c *gin.Context) {
 	if err := s.checkRequest(c, s.Contract.GetRoute(c.Request.Method, c.FullPath())); err != nil {
 		writeError(c, err)

@@ -28,6 +28,7 @@ type Server struct {
 	DB            *database.DB
 	Contract      *contract.Contract
 	Authenticator *accounts.Authenticator
+	AccountMailer accounts.Mailer
 	Outbox        *outbox.Processor
 }
 

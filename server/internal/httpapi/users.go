@@ -8,19 +8,75 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
+func (s *Server) ListUsers(ctx context.Context, request openapi.ListUsersRequestObject) (openapi.ListUsersResponseObject, error) {
+	page, err := accounts.ListAccounts(ctx, s.DB, getActor(ctx).CompanyID, request.Params)
+	return openapi.ListUsers200JSONResponse(page), err
+}
+
 func (s *Server) CreateUser(ctx context.Context, request openapi.CreateUserRequestObject) (openapi.CreateUserResponseObject, error) {
-	account := accounts.NewAccount{Name: request.Body.Name, Email: request.Body.Email, Role: request.Body.Role}
+	newAccount := accounts.NewAccount{Name: request.Body.Name, Email: request.Body.Email, Role: request.Body.Role}
 	if request.Body.Password != nil {
 		passwordHash, err := accounts.HashPassword(*request.Body.Password, s.Config.BcryptCost)
 		if err != nil {
 			return nil, err
 		}
-		account.PasswordHash = &passwordHash
+		newAccount.PasswordHash = &passwordHash
 	}
-	var user openapi.User
+	var account openapi.Account
 	err := database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) (err error) {
-		user, err = accounts.CreateUser(ctx, tx, account)
+		account, err = accounts.IssueAccount(ctx, tx, s.AccountMailer, newAccount)
 		return err
 	})
-	return openapi.CreateUser201JSONResponse(user), err
+	return openapi.CreateUser201JSONResponse(account), err
+}
+
+func (s *Server) UpdateUser(ctx context.Context, request openapi.UpdateUserRequestObject) (openapi.UpdateUserResponseObject, error) {
+	actor := getActor(ctx)
+	err := database.RunCompanyTx(ctx, s.DB, actor, func(tx *database.CompanyTx) error {
+		return accounts.UpdateUser(ctx, tx, request.ID, *request.Body)
+	})
+	if err != nil {
+		return nil, err
+	}
+	account, err := accounts.LoadAccount(ctx, s.DB, actor.CompanyID, request.ID)
+	return openapi.UpdateUser200JSONResponse(account), err
+}
+
+func (s *Server) IssuePasswordLink(
+	ctx context.Context,
+	request openapi.IssuePasswordLinkRequestObject,
+) (openapi.IssuePasswordLinkResponseObject, error) {
+	var link openapi.PasswordLink
+	err := database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) (err error) {
+		link, err = accounts.IssuePasswordLink(ctx, tx, s.AccountMailer, request.ID)
+		return err
+	})
+	return openapi.IssuePasswordLink201JSONResponse(link), err
+}
+
+func (s *Server) RequestDeletion(
+	ctx context.Context,
+	_ openapi.RequestDeletionRequestObject,
+) (openapi.RequestDeletionResponseObject, error) {
+	return openapi.RequestDeletion204Response{}, database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) error {
+		return accounts.RequestDeletion(ctx, tx, s.AccountMailer)
+	})
+}
+
+func (s *Server) DismissDeletionRequest(
+	ctx context.Context,
+	request openapi.DismissDeletionRequestRequestObject,
+) (openapi.DismissDeletionRequestResponseObject, error) {
+	return openapi.DismissDeletionRequest204Response{}, database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) error {
+		return accounts.DismissDeletionRequest(ctx, tx, request.ID)
+	})
+}
+
+func (s *Server) DeletePersonalData(
+	ctx context.Context,
+	request openapi.DeletePersonalDataRequestObject,
+) (openapi.DeletePersonalDataResponseObject, error) {
+	return openapi.DeletePersonalData204Response{}, database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) error {
+		return accounts.DeletePersonalData(ctx, tx, s.AccountMailer, request.ID)
+	})
 }

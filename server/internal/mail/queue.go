@@ -39,3 +39,11 @@ func QueueMessage(ctx context.Context, tx *database.CompanyTx, message Message) 
 	}
 	return nil
 }
+
+// DeleteUserMessages deletes the unsent messages that contain a user's personal data.
+func DeleteUserMessages(ctx context.Context, tx *database.CompanyTx, userID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM mail_messages WHERE company_id = $1 AND $2 = ANY(user_ids)`, tx.CompanyID, userID); err != nil {
+		return fmt.Errorf("delete mail messages of user %s: %w", userID, err)
+	}
+	return nil
+}
