@@ -15,6 +15,8 @@ CREATE TABLE jobs (
     completed_at        timestamptz,
     -- The time of completion or cancellation; NULL while the job is open.
     closed_at           timestamptz,
+    -- NULL when the server cancelled the job.
+    closed_by           uuid,
     cancel_reason       text NOT NULL DEFAULT '',
     updated_at          timestamptz NOT NULL,
     version             bigint NOT NULL,
@@ -39,6 +41,8 @@ CREATE TABLE jobs (
     damage_flag         boolean NOT NULL DEFAULT false,
     damage_note         text NOT NULL DEFAULT '',
     damage_reviewed     boolean NOT NULL DEFAULT false,
+    damage_flagged_at   timestamptz,
+    damage_flagged_by   uuid,
 
     -- PM jobs only.
     schedule_id         uuid,
@@ -54,6 +58,8 @@ CREATE TABLE jobs (
     FOREIGN KEY (company_id, machine_id) REFERENCES machines,
     FOREIGN KEY (company_id, assignee_id) REFERENCES users,
     FOREIGN KEY (company_id, created_by) REFERENCES users,
+    FOREIGN KEY (company_id, closed_by) REFERENCES users,
+    FOREIGN KEY (company_id, damage_flagged_by) REFERENCES users,
     FOREIGN KEY (company_id, customer_id) REFERENCES customers,
     FOREIGN KEY (company_id, source_pm_job_id) REFERENCES jobs,
     FOREIGN KEY (company_id, schedule_id) REFERENCES pm_schedules
@@ -78,6 +84,8 @@ CREATE TABLE labor_entries (
     end_at     timestamptz CHECK (end_at >= start_at),
     minutes    integer NOT NULL
         GENERATED ALWAYS AS (coalesce(ceil(extract(epoch FROM end_at - start_at) / 60), 0)) STORED,
+    -- False from startTimer until the user's stopTimer or a correction. An end set in between is provisional.
+    is_final   boolean NOT NULL DEFAULT true,
     PRIMARY KEY (company_id, id),
     FOREIGN KEY (company_id, job_id) REFERENCES jobs,
     FOREIGN KEY (company_id, user_id) REFERENCES users
@@ -127,3 +135,18 @@ CREATE TABLE job_signatures (
     PRIMARY KEY (company_id, job_id),
     FOREIGN KEY (company_id, job_id) REFERENCES jobs
 );
+
+CREATE TABLE review_items (
+    company_id  uuid NOT NULL,
+    id          uuid NOT NULL DEFAULT gen_random_uuid(),
+    job_id      uuid NOT NULL,
+    kind        text NOT NULL,
+    detail      text NOT NULL,
+    user_id     uuid NOT NULL,
+    created_at  timestamptz NOT NULL,
+    resolved_at timestamptz,
+    PRIMARY KEY (company_id, id),
+    FOREIGN KEY (company_id, job_id) REFERENCES jobs,
+    FOREIGN KEY (company_id, user_id) REFERENCES users
+);
+CREATE INDEX ON review_items (company_id, job_id) WHERE resolved_at IS NULL;

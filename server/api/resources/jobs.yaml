@@ -32,6 +32,8 @@ components:
           invalid_transition,
           assignee_inactive,
           labor_range_invalid,
+          job_invoiced,
+          damage_photo_permanent,
         ]
     JobType: { type: string, enum: [call, pm] }
     Priority: { type: string, enum: [low, normal, urgent] }
@@ -443,11 +445,13 @@ components:
         jobId: { $ref: '#/components/schemas/Id' }
         note: { $ref: '#/components/schemas/OptionalText' }
     ReviewDamagePayload:
+      description: '`note` is the damage note that the reviewer read. The operation is a conflict when the note has changed.'
       x-minimum-role: dispatcher
       type: object
       required: [jobId]
       properties:
         jobId: { $ref: '#/components/schemas/Id' }
+        note: { $ref: '#/components/schemas/OptionalText' }
     RemovePhotoPayload:
       x-minimum-role: technician
       type: object
