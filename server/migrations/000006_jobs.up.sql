@@ -68,6 +68,7 @@ CREATE INDEX ON jobs (company_id, version);
 CREATE INDEX ON jobs (company_id, closed_at);
 CREATE INDEX ON jobs (company_id, assignee_id, closed_at);
 CREATE INDEX ON jobs (company_id, machine_id, created_at DESC, id DESC);
+CREATE INDEX ON jobs (company_id, customer_id, closed_at) WHERE customer_id IS NOT NULL;
 CREATE INDEX ON jobs (company_id, source_pm_job_id) WHERE source_pm_job_id IS NOT NULL;
 CREATE INDEX jobs_unreviewed_damage_idx ON jobs (company_id) WHERE damage_flag AND NOT damage_reviewed;
 CREATE UNIQUE INDEX jobs_open_schedule_key ON jobs (company_id, schedule_id)

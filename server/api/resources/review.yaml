@@ -12,5 +12,6 @@ components:
         - late_signature
         - late_checklist
         - late_reading
+        - late_removal
         - meter_unreadable
         - failed_item

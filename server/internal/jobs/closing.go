@@ -34,7 +34,7 @@ func CancelJob(ctx context.Context, tx *database.CompanyTx, payload openapi.Canc
 		return err
 	}
 	if job.IsMachineDown {
-		return ReturnMachineToService(ctx, tx, job.MachineID)
+		return RefreshMachineStatus(ctx, tx, job.MachineID)
 	}
 	return nil
 }

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
@@ -53,6 +55,17 @@ func AcceptEntry(ctx context.Context, tx *database.CompanyTx, job *Job, lateKind
 		}
 	}
 	return FlagLateEntry(ctx, tx, job, lateKind, detail)
+}
+
+// acceptRemoval is AcceptEntry for removing a part or photo. Only a user who can work the job may
+// remove what another user added.
+func acceptRemoval(ctx context.Context, tx *database.CompanyTx, job *Job, ownerID uuid.UUID, detail string) error {
+	if !canWork(tx, job) {
+		if err := requireOwnEntry(tx, ownerID); err != nil {
+			return err
+		}
+	}
+	return AcceptEntry(ctx, tx, job, openapi.ReviewKindLateRemoval, detail)
 }
 
 // FlagLateEntry adds a review item when someone else has closed the job or taken it from the user. A

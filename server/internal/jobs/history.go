@@ -1,0 +1,63 @@
+package jobs
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/openapi"
+)
+
+const historyPageSize = 20
+
+type historyPosition struct {
+	CreatedAt *time.Time `json:"t"`
+	ID        uuid.UUID  `json:"i"`
+}
+
+// ListMachineHistory returns the page of a machine's calls and PM jobs that follows cursor, newest first.
+func ListMachineHistory(
+	ctx context.Context,
+	q database.Querier,
+	actor database.Actor,
+	machineID uuid.UUID,
+	cursor string,
+) (page openapi.HistoryPage, err error) {
+	var after historyPosition
+	if cursor != "" {
+		if after, err = database.DecodeCursor[historyPosition]("cursor", cursor); err != nil {
+			return page, err
+		}
+	}
+	if err := q.QueryRow(ctx, `SELECT FROM machines WHERE company_id = $1 AND id = $2`, actor.CompanyID, machineID).Scan(); err != nil {
+		return page, database.MapNotFound(err, "id", machineID)
+	}
+	positions, err := database.QueryRecords[historyPosition](ctx, q, `
+		SELECT created_at, id FROM jobs
+		WHERE company_id = $1 AND machine_id = $2 AND (created_at, id) < (coalesce($3, timestamptz 'infinity'), $4)
+		ORDER BY created_at DESC, id DESC LIMIT $5`,
+		actor.CompanyID, machineID, after.CreatedAt, after.ID, historyPageSize+1)
+	if err != nil {
+		return page, err
+	}
+	if len(positions) > historyPageSize {
+		positions = positions[:historyPageSize]
+		nextCursor, err := database.EncodeCursor(positions[historyPageSize-1])
+		if err != nil {
+			return page, err
+		}
+		page.NextCursor = &nextCursor
+	}
+
+	jobIDs := make([]uuid.UUID, len(positions))
+	for index, position := range positions {
+		jobIDs[index] = position.ID
+	}
+	if page.Calls, err = LoadCalls(ctx, q, actor, jobIDs); err != nil {
+		return page, err
+	}
+	page.PmJobs, err = LoadPmJobs(ctx, q, actor, jobIDs)
+	return page, err
+}
