@@ -864,6 +864,8 @@ components:
         - invalid_transition
         - assignee_inactive
         - labor_range_invalid
+        - job_invoiced
+        - damage_photo_permanent
         - interval_required
         - checklist_incomplete
         - service_already_open
@@ -2543,6 +2545,7 @@ components:
         note:
           $ref: "#/components/schemas/OptionalText"
     ReviewDamagePayload:
+      description: "`note` is the damage note that the reviewer read. The operation is a conflict when the note has changed."
       x-minimum-role: dispatcher
       type: object
       required:
@@ -2550,6 +2553,8 @@ components:
       properties:
         jobId:
           $ref: "#/components/schemas/Id"
+        note:
+          $ref: "#/components/schemas/OptionalText"
     RemovePhotoPayload:
       x-minimum-role: technician
       type: object
@@ -3069,6 +3074,21 @@ components:
           type: integer
         pmJobCount:
           type: integer
+    ReviewKind:
+      description: A `late_` entry arrived after someone else closed or reassigned the job.
+      type: string
+      enum:
+        - conflict_note
+        - late_labor
+        - late_part
+        - late_photo
+        - late_damage
+        - late_signature
+        - late_checklist
+        - late_reading
+        - late_removal
+        - meter_unreadable
+        - failed_item
     Credentials:
       type: object
       required:
