@@ -1,0 +1,26 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { LaborEntry } from '../api/schema';
+import type { Job } from './jobs';
+
+export interface RunningTimer {
+  job: Job;
+  entry: LaborEntry;
+}
+
+export function getLaborMinutes(startAt: string, endAt: string): number {
+  return Math.max(0, differenceInMinutes(endAt, startAt, { roundingMethod: 'ceil' }));
+}
+
+export function sumLaborMinutes(entries: LaborEntry[]): number {
+  return entries.reduce((total, entry) => total + entry.minutes, 0);
+}
+
+export function findRunningTimer(jobs: Job[], userId: string): RunningTimer | null {
+  for (const job of jobs) {
+    const entry = job.laborEntries.find(labor => labor.endAt === null && labor.userId === userId);
+    if (entry) {
+      return { job, entry };
+    }
+  }
+  return null;
+}

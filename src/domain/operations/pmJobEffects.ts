@@ -1,0 +1,82 @@
+import type { ChecklistResult, PmJob, PmSchedule } from '../../api/schema';
+import { isJobOpen } from '../jobs';
+import { hasItem, indexById, type Records } from '../records';
+import { updatePmJob, type Effects } from './effects';
+import { closeJob, createJobFields, startJob } from './jobTransitions';
+import { returnMachineToService } from './machineStatus';
+import { calculateDueValues } from './scheduleEffects';
+
+export const pmJobEffects = {
+  startService: ({ id, scheduleId }, context) => {
+    const { schedules, templates, jobs } = context.records;
+    const schedule = schedules[scheduleId];
+    if (!schedule || jobs[id]) {
+      return {};
+    }
+    const { machineId, assigneeId } = schedule;
+    const pmJob: PmJob = {
+      ...createJobFields({ id, machineId, assigneeId }, context),
+      type: 'pm',
+      status: 'due',
+      name: templates[schedule.templateId]?.name ?? '',
+      scheduleId,
+      dueReason: 'manual',
+      dueHours: schedule.nextDueHours,
+      dueDate: schedule.nextDueDate,
+      isMeterUnreadable: false,
+      followUpCallIds: [],
+      // The server generates the item ids, so the checklist arrives with its response.
+      checklist: [],
+    };
+    return { jobs: indexById([pmJob]) };
+  },
+
+  answerChecklistItem: ({ jobId, itemId, result, note }, { records, actor, performedAt }) =>
+    updatePmJob(records, jobId, pmJob => {
+      const checklist = pmJob.checklist.map(item =>
+        item.id === itemId ? { ...item, result, note, answeredBy: actor.id } : item,
+      );
+      return startJob({ ...pmJob, checklist }, performedAt);
+    }),
+
+  addChecklistItem: ({ id, jobId, text }, { records, performedAt }) =>
+    updatePmJob(records, jobId, pmJob => {
+      const item: ChecklistResult = {
+        id,
+        pmJobId: jobId,
+        text,
+        adHoc: true,
+        result: null,
+        note: '',
+        answeredBy: null,
+      };
+      return hasItem(pmJob.checklist, id)
+        ? pmJob
+        : startJob({ ...pmJob, checklist: [...pmJob.checklist, item] }, performedAt);
+    }),
+
+  completePmJob: ({ jobId, isMeterUnreadable = false }, { records, performedAt }) => {
+    const pmJob = records.jobs[jobId];
+    if (pmJob?.type !== 'pm' || !isJobOpen(pmJob)) {
+      return {};
+    }
+    const lastDoneHours = records.machines[pmJob.machineId]?.lastMeterHours ?? null;
+    const schedules = listServicedSchedules(records, pmJob.scheduleId).map(schedule =>
+      calculateDueValues({ ...schedule, lastDoneAt: performedAt, lastDoneHours }),
+    );
+    return {
+      ...returnMachineToService(records, jobId),
+      jobs: indexById([closeJob({ ...pmJob, isMeterUnreadable }, 'completed', performedAt)]),
+      schedules: indexById(schedules),
+    };
+  },
+} satisfies Effects;
+
+/** Returns the schedule and every schedule that it includes, directly or indirectly. */
+function listServicedSchedules(records: Records, scheduleId: string): PmSchedule[] {
+  const scheduleIds = new Set([scheduleId]);
+  for (const id of scheduleIds) {
+    records.schedules[id]?.includedScheduleIds.forEach(includedId => scheduleIds.add(includedId));
+  }
+  return [...scheduleIds].flatMap(id => records.schedules[id] ?? []);
+}
