@@ -1,0 +1,17 @@
+// uuid needs the global `crypto`, which Hermes lacks, so this import comes first.
+import 'react-native-get-random-values';
+import { API_BASE_URL } from '@env';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { parseApiBaseUrl } from './src/services/native/apiBaseUrl';
+import { createNativeServices } from './src/services/native/nativeServices';
+
+const apiBaseUrl = parseApiBaseUrl(API_BASE_URL, { isRelease: !__DEV__ });
+const services = createNativeServices(apiBaseUrl);
+
+function NativeApp() {
+  return <App services={services} apiBaseUrl={apiBaseUrl} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
