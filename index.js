@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 import { API_BASE_URL } from '@env';
 import { AppRegistry } from 'react-native';
-import { App } from './App';
+import App from './App';
 import { name as appName } from './app.json';
 import { parseApiBaseUrl } from './src/services/native/apiBaseUrl';
 import { createNativeServices } from './src/services/native/nativeServices';

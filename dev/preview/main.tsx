@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { App } from '../../App';
+import App from '../../App';
 import { createBrowserServices } from './browserServices';
 
 const MAX_PHONE_WIDTH = 600;

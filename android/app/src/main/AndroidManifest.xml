@@ -43,7 +43,6 @@
         android:name="app.notifee.core.ForegroundService"
         android:exported="false"
         android:foregroundServiceType="specialUse"
-        android:stopWithTask="true"
         tools:replace="android:foregroundServiceType">
         <property
           android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
