@@ -167,6 +167,54 @@ paths:
           description: The data is deleted. Service and billing records remain.
         default:
           $ref: "#/components/responses/Failure"
+  /billable-jobs:
+    get:
+      operationId: listBillableJobs
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: defaultBillingType
+          in: query
+          schema:
+            $ref: "#/components/schemas/BillingType"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: Ready to bill, by closing time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BillableJobPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /jobs/{id}/billing:
+    get:
+      operationId: getJobBilling
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The job's invoices, non-billable work and unbilled work.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobBilling"
+        default:
+          $ref: "#/components/responses/Failure"
+  /jobs/{id}/report:
+    get:
+      operationId: downloadServiceReport
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          $ref: "#/components/responses/Pdf"
+        default:
+          $ref: "#/components/responses/Failure"
   /company:
     get:
       operationId: getCompanySettings
@@ -361,6 +409,98 @@ paths:
                 $ref: "#/components/schemas/LocationStockPage"
         default:
           $ref: "#/components/responses/Failure"
+  /invoices:
+    get:
+      operationId: listInvoices
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/InvoiceStatusFilter"
+        - name: customerId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/InvoiceSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of invoices and drafts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvoicePage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The invoice with its lines and ledger entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+        default:
+          $ref: "#/components/responses/Failure"
+  /invoices/{id}/pdf:
+    get:
+      operationId: downloadInvoice
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          $ref: "#/components/responses/Pdf"
+        default:
+          $ref: "#/components/responses/Failure"
+  /invoices/{id}/emails:
+    post:
+      operationId: emailInvoice
+      summary: Queues a message with the issued invoice's PDF, once for each `id` in the body.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvoiceEmailRequest"
+      responses:
+        "204":
+          description: The message is queued.
+        default:
+          $ref: "#/components/responses/Failure"
+  /invoice-lines:
+    get:
+      operationId: listAccountingLines
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: The lines and tax of invoices issued in the range, and negated those of invoices voided in it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountingLinePage"
+        default:
+          $ref: "#/components/responses/Failure"
   /machines/{id}/history:
     get:
       operationId: listMachineHistory
@@ -436,6 +576,157 @@ paths:
       responses:
         "101":
           description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/Failure"
+  /payments:
+    get:
+      operationId: listPayments
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: customerId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of payments, in the order of recording.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /credit-notes:
+    get:
+      operationId: listCreditNotes
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of credit notes, by number.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CreditNotePage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /credit-notes/{id}/pdf:
+    get:
+      operationId: downloadCreditNote
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          $ref: "#/components/responses/Pdf"
+        default:
+          $ref: "#/components/responses/Failure"
+  /payment-entries:
+    get:
+      operationId: listAccountingPayments
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: Payments recorded in the range, and negated those voided in it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountingPaymentPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /credit-note-entries:
+    get:
+      operationId: listAccountingCreditNotes
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: Credit notes issued in the range, and negated those voided in it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountingCreditNotePage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /aging:
+    get:
+      operationId: getAging
+      x-minimum-role: dispatcher
+      parameters:
+        - name: asOf
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Date"
+      responses:
+        "200":
+          description: Each customer's balance at the end of `asOf`, by days past due.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Aging"
+        default:
+          $ref: "#/components/responses/Failure"
+  /customers/{id}/balance:
+    get:
+      operationId: getCustomerBalance
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The balance, unapplied credit and unpaid invoices, earliest due first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CustomerBalance"
+        default:
+          $ref: "#/components/responses/Failure"
+  /customers/{id}/statement:
+    get:
+      operationId: getStatement
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+      responses:
+        "200":
+          description: The customer's transactions in the range.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Statement"
+        default:
+          $ref: "#/components/responses/Failure"
+  /customers/{id}/statement/pdf:
+    get:
+      operationId: downloadStatement
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/FromDate"
+        - $ref: "#/components/parameters/ToDate"
+      responses:
+        "200":
+          $ref: "#/components/responses/Pdf"
         default:
           $ref: "#/components/responses/Failure"
   /reports/summary:
@@ -849,12 +1140,22 @@ components:
         - last_administrator
         - user_disabled
         - deletion_not_requested
+        - job_not_billable
+        - customer_required
+        - damage_decision_required
         - customer_name_taken
         - unit_number_taken
         - part_number_taken
         - unit_in_use
         - same_location
         - insufficient_stock
+        - invoice_not_draft
+        - invoice_not_issued
+        - invoice_empty
+        - invoice_unpriced
+        - invoice_total_changed
+        - invoice_total_out_of_range
+        - invoice_has_credit_notes
         - findings_required
         - timer_running
         - reason_required
@@ -872,6 +1173,12 @@ components:
         - machine_retired
         - photo_invalid
         - photo_too_large
+        - amount_exceeds_balance
+        - allocations_exceed_payment
+        - amount_exceeds_credit
+        - amount_exceeds_invoice
+        - date_in_future
+        - already_voided
         - invalid_credentials
         - account_inactive
         - current_password_incorrect
@@ -1002,6 +1309,295 @@ components:
           $ref: "#/components/schemas/Instant"
         isMailed:
           type: boolean
+    BillingType:
+      type: string
+      enum:
+        - customer
+        - internal
+        - warranty
+    NonBillableType:
+      type: string
+      enum:
+        - internal
+        - warranty
+    BillableReason:
+      type: string
+      enum:
+        - completed
+        - cancelled
+        - late_entries
+        - reopened
+        - invoice_voided
+    DamageDecision:
+      description: What the customer pays for flagged damage. The repair is the labor and parts, and the amount is
+        `damageAmountCents`.
+      type: string
+      enum:
+        - waived
+        - repair_only
+        - amount_only
+        - repair_and_amount
+    PositiveCents:
+      type: integer
+      format: int64
+      minimum: 1
+      maximum: 9999999999
+    BillableJob:
+      description: A closed job that needs a billing decision. Minutes, parts and the estimate cover only its unbilled work,
+        and the estimate excludes tax and unpriced items.
+      type: object
+      required:
+        - jobId
+        - jobTitle
+        - unitNumber
+        - machineDescription
+        - isShopOwned
+        - customerId
+        - customerName
+        - closedAt
+        - reason
+        - laborMinutes
+        - partCount
+        - estimatedCents
+        - hasUndecidedDamage
+        - damageNote
+        - defaultBillingType
+        - draftInvoiceId
+      properties:
+        jobId:
+          $ref: "#/components/schemas/Id"
+        jobTitle:
+          type: string
+        unitNumber:
+          type: string
+        machineDescription:
+          type: string
+        isShopOwned:
+          type: boolean
+        customerId:
+          $ref: "#/components/schemas/NullableId"
+        customerName:
+          type: string
+        closedAt:
+          $ref: "#/components/schemas/Instant"
+        reason:
+          $ref: "#/components/schemas/BillableReason"
+        laborMinutes:
+          type: integer
+        partCount:
+          type: integer
+        estimatedCents:
+          $ref: "#/components/schemas/Cents"
+        hasUndecidedDamage:
+          type: boolean
+        damageNote:
+          type: string
+        defaultBillingType:
+          $ref: "#/components/schemas/BillingType"
+        draftInvoiceId:
+          $ref: "#/components/schemas/NullableId"
+    BillableJobPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BillableJob"
+        totalCount:
+          type: integer
+    NonBillableSettlement:
+      type: object
+      required:
+        - id
+        - billingType
+        - isDamageWaived
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        billingType:
+          $ref: "#/components/schemas/NonBillableType"
+        isDamageWaived:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    JobBilling:
+      type: object
+      required:
+        - invoices
+        - nonBillableSettlements
+      properties:
+        invoices:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceSummary"
+        nonBillableSettlements:
+          type: array
+          items:
+            $ref: "#/components/schemas/NonBillableSettlement"
+        billableJob:
+          $ref: "#/components/schemas/BillableJob"
+    OperationPayloads:
+      properties:
+        draftInvoice:
+          $ref: "#/components/schemas/DraftInvoicePayload"
+        markJobsNonBillable:
+          $ref: "#/components/schemas/MarkJobsNonBillablePayload"
+        undoNonBillable:
+          $ref: "#/components/schemas/UndoNonBillablePayload"
+        saveCustomer:
+          $ref: "#/components/schemas/SaveCustomerPayload"
+        archiveCustomer:
+          $ref: "#/components/schemas/ArchiveCustomerPayload"
+        createMachine:
+          $ref: "#/components/schemas/CreateMachinePayload"
+        updateMachine:
+          $ref: "#/components/schemas/UpdateMachinePayload"
+        recordReading:
+          $ref: "#/components/schemas/RecordReadingPayload"
+        voidReading:
+          $ref: "#/components/schemas/VoidReadingPayload"
+        replaceMeter:
+          $ref: "#/components/schemas/ReplaceMeterPayload"
+        saveCatalogPart:
+          $ref: "#/components/schemas/SaveCatalogPartPayload"
+        receiveStock:
+          $ref: "#/components/schemas/ReceiveStockPayload"
+        transferStock:
+          $ref: "#/components/schemas/TransferStockPayload"
+        countStock:
+          $ref: "#/components/schemas/CountStockPayload"
+        updateInvoiceDraft:
+          $ref: "#/components/schemas/UpdateInvoiceDraftPayload"
+        deleteInvoiceDraft:
+          $ref: "#/components/schemas/DeleteInvoiceDraftPayload"
+        saveInvoiceLine:
+          $ref: "#/components/schemas/SaveInvoiceLinePayload"
+        removeInvoiceLine:
+          $ref: "#/components/schemas/RemoveInvoiceLinePayload"
+        issueInvoice:
+          $ref: "#/components/schemas/IssueInvoicePayload"
+        voidInvoice:
+          $ref: "#/components/schemas/VoidInvoicePayload"
+        createCall:
+          $ref: "#/components/schemas/CreateCallPayload"
+        updateCall:
+          $ref: "#/components/schemas/UpdateCallPayload"
+        assignJob:
+          $ref: "#/components/schemas/AssignJobPayload"
+        startTimer:
+          $ref: "#/components/schemas/StartTimerPayload"
+        stopTimer:
+          $ref: "#/components/schemas/StopTimerPayload"
+        saveLaborEntry:
+          $ref: "#/components/schemas/SaveLaborEntryPayload"
+        removeLaborEntry:
+          $ref: "#/components/schemas/RemoveLaborEntryPayload"
+        saveFindings:
+          $ref: "#/components/schemas/SaveFindingsPayload"
+        completeCall:
+          $ref: "#/components/schemas/CompleteCallPayload"
+        holdCall:
+          $ref: "#/components/schemas/HoldCallPayload"
+        resumeCall:
+          $ref: "#/components/schemas/ResumeCallPayload"
+        cancelJob:
+          $ref: "#/components/schemas/CancelJobPayload"
+        reopenCall:
+          $ref: "#/components/schemas/ReopenCallPayload"
+        addPart:
+          $ref: "#/components/schemas/AddPartPayload"
+        removePart:
+          $ref: "#/components/schemas/RemovePartPayload"
+        flagDamage:
+          $ref: "#/components/schemas/FlagDamagePayload"
+        reviewDamage:
+          $ref: "#/components/schemas/ReviewDamagePayload"
+        removePhoto:
+          $ref: "#/components/schemas/RemovePhotoPayload"
+        signJob:
+          $ref: "#/components/schemas/SignJobPayload"
+        saveTemplate:
+          $ref: "#/components/schemas/SaveTemplatePayload"
+        archiveTemplate:
+          $ref: "#/components/schemas/ArchiveTemplatePayload"
+        createSchedule:
+          $ref: "#/components/schemas/CreateSchedulePayload"
+        updateSchedule:
+          $ref: "#/components/schemas/UpdateSchedulePayload"
+        archiveSchedule:
+          $ref: "#/components/schemas/ArchiveSchedulePayload"
+        startService:
+          $ref: "#/components/schemas/StartServicePayload"
+        answerChecklistItem:
+          $ref: "#/components/schemas/AnswerChecklistItemPayload"
+        addChecklistItem:
+          $ref: "#/components/schemas/AddChecklistItemPayload"
+        completePmJob:
+          $ref: "#/components/schemas/CompletePmJobPayload"
+        recordPayment:
+          $ref: "#/components/schemas/RecordPaymentPayload"
+        voidPayment:
+          $ref: "#/components/schemas/VoidPaymentPayload"
+        applyCredit:
+          $ref: "#/components/schemas/ApplyCreditPayload"
+        issueCreditNote:
+          $ref: "#/components/schemas/IssueCreditNotePayload"
+        voidCreditNote:
+          $ref: "#/components/schemas/VoidCreditNotePayload"
+      description: Maps each `op` to the schema of its payload.
+      type: object
+    DraftInvoicePayload:
+      description: Creates the draft `invoiceId` from the job's unbilled work. When the job has a draft, `invoiceId` must be
+        its id and the work is added to it.
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - jobId
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        jobId:
+          $ref: "#/components/schemas/Id"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        damageDecision:
+          $ref: "#/components/schemas/DamageDecision"
+        damageAmountCents:
+          type: integer
+          format: int64
+          minimum: 1
+          maximum: 100000000
+    MarkJobsNonBillablePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - jobIds
+        - billingType
+      properties:
+        jobIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Id"
+        billingType:
+          $ref: "#/components/schemas/NonBillableType"
+        isDamageWaived:
+          type: boolean
+    UndoNonBillablePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - settlementId
+      properties:
+        settlementId:
+          $ref: "#/components/schemas/Id"
     Company:
       type: object
       required:
@@ -1236,88 +1832,6 @@ components:
             $ref: "#/components/schemas/CustomerDetail"
         totalCount:
           type: integer
-    OperationPayloads:
-      properties:
-        saveCustomer:
-          $ref: "#/components/schemas/SaveCustomerPayload"
-        archiveCustomer:
-          $ref: "#/components/schemas/ArchiveCustomerPayload"
-        createMachine:
-          $ref: "#/components/schemas/CreateMachinePayload"
-        updateMachine:
-          $ref: "#/components/schemas/UpdateMachinePayload"
-        recordReading:
-          $ref: "#/components/schemas/RecordReadingPayload"
-        voidReading:
-          $ref: "#/components/schemas/VoidReadingPayload"
-        replaceMeter:
-          $ref: "#/components/schemas/ReplaceMeterPayload"
-        saveCatalogPart:
-          $ref: "#/components/schemas/SaveCatalogPartPayload"
-        receiveStock:
-          $ref: "#/components/schemas/ReceiveStockPayload"
-        transferStock:
-          $ref: "#/components/schemas/TransferStockPayload"
-        countStock:
-          $ref: "#/components/schemas/CountStockPayload"
-        createCall:
-          $ref: "#/components/schemas/CreateCallPayload"
-        updateCall:
-          $ref: "#/components/schemas/UpdateCallPayload"
-        assignJob:
-          $ref: "#/components/schemas/AssignJobPayload"
-        startTimer:
-          $ref: "#/components/schemas/StartTimerPayload"
-        stopTimer:
-          $ref: "#/components/schemas/StopTimerPayload"
-        saveLaborEntry:
-          $ref: "#/components/schemas/SaveLaborEntryPayload"
-        removeLaborEntry:
-          $ref: "#/components/schemas/RemoveLaborEntryPayload"
-        saveFindings:
-          $ref: "#/components/schemas/SaveFindingsPayload"
-        completeCall:
-          $ref: "#/components/schemas/CompleteCallPayload"
-        holdCall:
-          $ref: "#/components/schemas/HoldCallPayload"
-        resumeCall:
-          $ref: "#/components/schemas/ResumeCallPayload"
-        cancelJob:
-          $ref: "#/components/schemas/CancelJobPayload"
-        reopenCall:
-          $ref: "#/components/schemas/ReopenCallPayload"
-        addPart:
-          $ref: "#/components/schemas/AddPartPayload"
-        removePart:
-          $ref: "#/components/schemas/RemovePartPayload"
-        flagDamage:
-          $ref: "#/components/schemas/FlagDamagePayload"
-        reviewDamage:
-          $ref: "#/components/schemas/ReviewDamagePayload"
-        removePhoto:
-          $ref: "#/components/schemas/RemovePhotoPayload"
-        signJob:
-          $ref: "#/components/schemas/SignJobPayload"
-        saveTemplate:
-          $ref: "#/components/schemas/SaveTemplatePayload"
-        archiveTemplate:
-          $ref: "#/components/schemas/ArchiveTemplatePayload"
-        createSchedule:
-          $ref: "#/components/schemas/CreateSchedulePayload"
-        updateSchedule:
-          $ref: "#/components/schemas/UpdateSchedulePayload"
-        archiveSchedule:
-          $ref: "#/components/schemas/ArchiveSchedulePayload"
-        startService:
-          $ref: "#/components/schemas/StartServicePayload"
-        answerChecklistItem:
-          $ref: "#/components/schemas/AnswerChecklistItemPayload"
-        addChecklistItem:
-          $ref: "#/components/schemas/AddChecklistItemPayload"
-        completePmJob:
-          $ref: "#/components/schemas/CompletePmJobPayload"
-      description: Maps each `op` to the schema of its payload.
-      type: object
     SaveCustomerPayload:
       description: Creates the customer or replaces its fields. An absent field is empty.
       x-minimum-role: dispatcher
@@ -1888,6 +2402,424 @@ components:
           $ref: "#/components/schemas/NullableId"
         note:
           $ref: "#/components/schemas/OptionalName"
+    InvoiceStatus:
+      type: string
+      enum:
+        - draft
+        - open
+        - overdue
+        - paid
+        - void
+    InvoiceStatusFilter:
+      type: string
+      enum:
+        - draft
+        - unpaid
+        - overdue
+        - paid
+        - void
+    InvoiceSort:
+      type: string
+      enum:
+        - number
+        - customerName
+        - dueDate
+        - totalCents
+        - balanceCents
+    InvoiceLineKind:
+      type: string
+      enum:
+        - labor
+        - part
+        - damage
+        - other
+    InvoiceSummary:
+      type: object
+      required:
+        - id
+        - number
+        - status
+        - customerId
+        - customerName
+        - jobId
+        - jobTitle
+        - issueDate
+        - dueDate
+        - totalCents
+        - balanceCents
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: integer
+          nullable: true
+        status:
+          $ref: "#/components/schemas/InvoiceStatus"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerName:
+          type: string
+        jobId:
+          $ref: "#/components/schemas/Id"
+        jobTitle:
+          type: string
+        issueDate:
+          $ref: "#/components/schemas/NullableDate"
+        dueDate:
+          $ref: "#/components/schemas/NullableDate"
+        totalCents:
+          $ref: "#/components/schemas/Cents"
+        balanceCents:
+          $ref: "#/components/schemas/Cents"
+    InvoicePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceSummary"
+        totalCount:
+          type: integer
+    InvoiceLine:
+      description: A labor line's quantity is minutes and its price is per hour. `hasLongEntry` marks a labor entry over 10 hours.
+      type: object
+      required:
+        - id
+        - kind
+        - description
+        - quantity
+        - unit
+        - unitPriceCents
+        - amountCents
+        - isTaxable
+        - recordedMinutes
+        - hasLongEntry
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/InvoiceLineKind"
+        description:
+          type: string
+        quantity:
+          type: number
+          format: double
+        unit:
+          type: string
+        unitPriceCents:
+          type: integer
+          format: int64
+          nullable: true
+        amountCents:
+          type: integer
+          format: int64
+          nullable: true
+        isTaxable:
+          type: boolean
+        recordedMinutes:
+          type: integer
+          nullable: true
+        hasLongEntry:
+          type: boolean
+    InvoiceEmail:
+      type: object
+      required:
+        - id
+        - recipient
+        - queuedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        recipient:
+          type: string
+        queuedAt:
+          $ref: "#/components/schemas/Instant"
+    Invoice:
+      description: "`isWorkCorrected` is true when labor or parts that the invoice covers have since been reduced or removed
+        on the job."
+      type: object
+      required:
+        - id
+        - number
+        - status
+        - customerId
+        - customerName
+        - jobId
+        - jobTitle
+        - issueDate
+        - dueDate
+        - totalCents
+        - balanceCents
+        - machineTitle
+        - customerReference
+        - note
+        - companyName
+        - companyAddress
+        - customerAddress
+        - customerEmail
+        - currency
+        - taxRatePercent
+        - paymentTermsDays
+        - subtotalCents
+        - taxCents
+        - creditableCents
+        - damagePhotoCount
+        - isWorkCorrected
+        - voidDate
+        - voidReason
+        - lines
+        - entries
+        - emails
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: integer
+          nullable: true
+        status:
+          $ref: "#/components/schemas/InvoiceStatus"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerName:
+          type: string
+        jobId:
+          $ref: "#/components/schemas/Id"
+        jobTitle:
+          type: string
+        issueDate:
+          $ref: "#/components/schemas/NullableDate"
+        dueDate:
+          $ref: "#/components/schemas/NullableDate"
+        totalCents:
+          $ref: "#/components/schemas/Cents"
+        balanceCents:
+          $ref: "#/components/schemas/Cents"
+        machineTitle:
+          type: string
+        customerReference:
+          type: string
+        note:
+          type: string
+        companyName:
+          type: string
+        companyAddress:
+          type: string
+        customerAddress:
+          type: string
+        customerEmail:
+          type: string
+        currency:
+          type: string
+        taxRatePercent:
+          type: number
+          format: double
+        paymentTermsDays:
+          type: integer
+        subtotalCents:
+          $ref: "#/components/schemas/Cents"
+        taxCents:
+          $ref: "#/components/schemas/Cents"
+        creditableCents:
+          $ref: "#/components/schemas/Cents"
+        damagePhotoCount:
+          type: integer
+        isWorkCorrected:
+          type: boolean
+        voidDate:
+          $ref: "#/components/schemas/NullableDate"
+        voidReason:
+          type: string
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceLine"
+        entries:
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerEntry"
+        emails:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceEmail"
+    InvoiceEmailRequest:
+      type: object
+      required:
+        - id
+        - recipient
+        - message
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        recipient:
+          type: string
+          minLength: 1
+          maxLength: 254
+        message:
+          $ref: "#/components/schemas/OptionalText"
+    AccountingLine:
+      description: A labor quantity is in hours. The amounts of one invoice add up to its total.
+      type: object
+      required:
+        - date
+        - invoiceNumber
+        - isVoid
+        - dueDate
+        - customerName
+        - customerReference
+        - jobTitle
+        - kind
+        - description
+        - quantity
+        - unit
+        - unitPriceCents
+        - amountCents
+        - isTaxable
+        - currency
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        invoiceNumber:
+          type: integer
+        isVoid:
+          type: boolean
+        dueDate:
+          $ref: "#/components/schemas/Date"
+        customerName:
+          type: string
+        customerReference:
+          type: string
+        jobTitle:
+          type: string
+        kind:
+          type: string
+          enum:
+            - labor
+            - part
+            - damage
+            - other
+            - tax
+        description:
+          type: string
+        quantity:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+        unitPriceCents:
+          type: integer
+          format: int64
+          nullable: true
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+        isTaxable:
+          type: boolean
+        currency:
+          type: string
+    AccountingLinePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccountingLine"
+        totalCount:
+          type: integer
+    UpdateInvoiceDraftPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - customerId
+        - customerReference
+        - note
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerReference:
+          $ref: "#/components/schemas/OptionalName"
+        note:
+          $ref: "#/components/schemas/OptionalText"
+    DeleteInvoiceDraftPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+    SaveInvoiceLinePayload:
+      description: Adds or changes a line. A negative price is a discount, and an existing line keeps its kind.
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - id
+        - invoiceId
+        - kind
+        - description
+        - quantity
+        - unitPriceCents
+        - isTaxable
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/InvoiceLineKind"
+        description:
+          $ref: "#/components/schemas/RequiredText"
+        quantity:
+          $ref: "#/components/schemas/Quantity"
+        unitPriceCents:
+          type: integer
+          format: int64
+          minimum: -100000000
+          maximum: 100000000
+        isTaxable:
+          type: boolean
+    RemoveInvoiceLinePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - lineId
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        lineId:
+          $ref: "#/components/schemas/Id"
+    IssueInvoicePayload:
+      description: "`expectedTotalCents` is the total that the user approved."
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - expectedTotalCents
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        expectedTotalCents:
+          $ref: "#/components/schemas/Cents"
+    VoidInvoicePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - reason
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        reason:
+          $ref: "#/components/schemas/RequiredName"
     JobType:
       type: string
       enum:
@@ -3004,6 +3936,453 @@ components:
           type: string
         createdAt:
           $ref: "#/components/schemas/Instant"
+    PaymentMethod:
+      type: string
+      enum:
+        - check
+        - bank_transfer
+        - card
+        - cash
+        - other
+    LedgerEntryKind:
+      description: A transfer moves an amount between an invoice and the customer's unapplied credit.
+      type: string
+      enum:
+        - invoice
+        - invoice_void
+        - payment
+        - payment_void
+        - credit_note
+        - credit_note_void
+        - transfer
+    LedgerEntry:
+      description: "`date` is the day of recording. `balanceCents` is the running balance of the invoice or customer."
+      type: object
+      required:
+        - sequenceNumber
+        - date
+        - kind
+        - description
+        - invoiceId
+        - paymentId
+        - creditNoteId
+        - isVoided
+        - amountCents
+        - balanceCents
+      properties:
+        sequenceNumber:
+          type: integer
+          format: int64
+        date:
+          $ref: "#/components/schemas/Date"
+        kind:
+          $ref: "#/components/schemas/LedgerEntryKind"
+        description:
+          type: string
+        invoiceId:
+          $ref: "#/components/schemas/NullableId"
+        paymentId:
+          $ref: "#/components/schemas/NullableId"
+        creditNoteId:
+          $ref: "#/components/schemas/NullableId"
+        isVoided:
+          type: boolean
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+        balanceCents:
+          $ref: "#/components/schemas/Cents"
+    Allocation:
+      type: object
+      required:
+        - invoiceId
+        - amountCents
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        amountCents:
+          $ref: "#/components/schemas/PositiveCents"
+    PaidInvoice:
+      type: object
+      required:
+        - invoiceId
+        - invoiceNumber
+        - amountCents
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        invoiceNumber:
+          type: integer
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+    Payment:
+      type: object
+      required:
+        - id
+        - customerId
+        - customerName
+        - amountCents
+        - unappliedCents
+        - method
+        - reference
+        - receivedDate
+        - voidDate
+        - voidReason
+        - paidInvoices
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerName:
+          type: string
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+        unappliedCents:
+          $ref: "#/components/schemas/Cents"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        reference:
+          type: string
+        receivedDate:
+          $ref: "#/components/schemas/Date"
+        voidDate:
+          $ref: "#/components/schemas/NullableDate"
+        voidReason:
+          type: string
+        paidInvoices:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaidInvoice"
+    PaymentPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Payment"
+        totalCount:
+          type: integer
+    CreditNote:
+      type: object
+      required:
+        - id
+        - number
+        - invoiceId
+        - invoiceNumber
+        - customerId
+        - customerName
+        - issueDate
+        - reason
+        - subtotalCents
+        - taxCents
+        - totalCents
+        - voidDate
+        - voidReason
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: integer
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        invoiceNumber:
+          type: integer
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerName:
+          type: string
+        issueDate:
+          $ref: "#/components/schemas/Date"
+        reason:
+          type: string
+        subtotalCents:
+          $ref: "#/components/schemas/Cents"
+        taxCents:
+          $ref: "#/components/schemas/Cents"
+        totalCents:
+          $ref: "#/components/schemas/Cents"
+        voidDate:
+          $ref: "#/components/schemas/NullableDate"
+        voidReason:
+          type: string
+    CreditNotePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CreditNote"
+        totalCount:
+          type: integer
+    AccountingPayment:
+      type: object
+      required:
+        - date
+        - isVoid
+        - receivedDate
+        - customerName
+        - method
+        - reference
+        - invoiceNumbers
+        - amountCents
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        isVoid:
+          type: boolean
+        receivedDate:
+          $ref: "#/components/schemas/Date"
+        customerName:
+          type: string
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        reference:
+          type: string
+        invoiceNumbers:
+          type: array
+          items:
+            type: integer
+        amountCents:
+          $ref: "#/components/schemas/Cents"
+    AccountingPaymentPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccountingPayment"
+        totalCount:
+          type: integer
+    AccountingCreditNote:
+      type: object
+      required:
+        - date
+        - isVoid
+        - number
+        - invoiceNumber
+        - customerName
+        - reason
+        - subtotalCents
+        - taxCents
+        - totalCents
+      properties:
+        date:
+          $ref: "#/components/schemas/Date"
+        isVoid:
+          type: boolean
+        number:
+          type: integer
+        invoiceNumber:
+          type: integer
+        customerName:
+          type: string
+        reason:
+          type: string
+        subtotalCents:
+          $ref: "#/components/schemas/Cents"
+        taxCents:
+          $ref: "#/components/schemas/Cents"
+        totalCents:
+          $ref: "#/components/schemas/Cents"
+    AccountingCreditNotePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AccountingCreditNote"
+        totalCount:
+          type: integer
+    AgingAmounts:
+      description: "`creditCents` is zero or negative, so the other amounts add up to `totalCents`."
+      type: object
+      required:
+        - currentCents
+        - days1To30Cents
+        - days31To60Cents
+        - days61To90Cents
+        - over90Cents
+        - creditCents
+        - totalCents
+      properties:
+        currentCents:
+          $ref: "#/components/schemas/Cents"
+        days1To30Cents:
+          $ref: "#/components/schemas/Cents"
+        days31To60Cents:
+          $ref: "#/components/schemas/Cents"
+        days61To90Cents:
+          $ref: "#/components/schemas/Cents"
+        over90Cents:
+          $ref: "#/components/schemas/Cents"
+        creditCents:
+          $ref: "#/components/schemas/Cents"
+        totalCents:
+          $ref: "#/components/schemas/Cents"
+    CustomerAging:
+      type: object
+      required:
+        - customerId
+        - customerName
+        - amounts
+      properties:
+        customerId:
+          $ref: "#/components/schemas/Id"
+        customerName:
+          type: string
+        amounts:
+          $ref: "#/components/schemas/AgingAmounts"
+    Aging:
+      type: object
+      required:
+        - customers
+        - totals
+      properties:
+        customers:
+          type: array
+          items:
+            $ref: "#/components/schemas/CustomerAging"
+        totals:
+          $ref: "#/components/schemas/AgingAmounts"
+    CustomerBalance:
+      type: object
+      required:
+        - balanceCents
+        - overdueCents
+        - availableCreditCents
+        - unpaidInvoices
+      properties:
+        balanceCents:
+          $ref: "#/components/schemas/Cents"
+        overdueCents:
+          $ref: "#/components/schemas/Cents"
+        availableCreditCents:
+          $ref: "#/components/schemas/Cents"
+        unpaidInvoices:
+          type: array
+          items:
+            $ref: "#/components/schemas/InvoiceSummary"
+    Statement:
+      type: object
+      required:
+        - customerName
+        - customerAddress
+        - fromDate
+        - toDate
+        - openingBalanceCents
+        - closingBalanceCents
+        - entries
+        - aging
+      properties:
+        customerName:
+          type: string
+        customerAddress:
+          type: string
+        fromDate:
+          $ref: "#/components/schemas/Date"
+        toDate:
+          $ref: "#/components/schemas/Date"
+        openingBalanceCents:
+          $ref: "#/components/schemas/Cents"
+        closingBalanceCents:
+          $ref: "#/components/schemas/Cents"
+        entries:
+          type: array
+          items:
+            $ref: "#/components/schemas/LedgerEntry"
+        aging:
+          $ref: "#/components/schemas/AgingAmounts"
+    RecordPaymentPayload:
+      description: Without `allocations` it pays the invoices that are due earliest. The remainder is unapplied credit. The
+        ledger entry has the date of recording, whatever `receivedDate` is, so past aging stays the same.
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - id
+        - customerId
+        - amountCents
+        - method
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        customerId:
+          $ref: "#/components/schemas/Id"
+        amountCents:
+          $ref: "#/components/schemas/PositiveCents"
+        method:
+          $ref: "#/components/schemas/PaymentMethod"
+        reference:
+          $ref: "#/components/schemas/OptionalName"
+        receivedDate:
+          $ref: "#/components/schemas/Date"
+        allocations:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/Allocation"
+    VoidPaymentPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - paymentId
+        - reason
+      properties:
+        paymentId:
+          $ref: "#/components/schemas/Id"
+        reason:
+          $ref: "#/components/schemas/RequiredName"
+    ApplyCreditPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - invoiceId
+        - amountCents
+      properties:
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        amountCents:
+          $ref: "#/components/schemas/PositiveCents"
+    IssueCreditNotePayload:
+      description: "`amountCents` includes tax. Whatever exceeds the invoice's balance is unapplied credit."
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - id
+        - invoiceId
+        - amountCents
+        - reason
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        invoiceId:
+          $ref: "#/components/schemas/Id"
+        amountCents:
+          $ref: "#/components/schemas/PositiveCents"
+        reason:
+          $ref: "#/components/schemas/RequiredName"
+    VoidCreditNotePayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - creditNoteId
+        - reason
+      properties:
+        creditNoteId:
+          $ref: "#/components/schemas/Id"
+        reason:
+          $ref: "#/components/schemas/RequiredName"
     SummaryReport:
       type: object
       required:
