@@ -5,6 +5,10 @@ export default defineConfig({
   root: import.meta.dirname,
   base: '/office/',
   plugins: [react()],
+  // The server replaces this placeholder with the nonce of its Content-Security-Policy.
+  html: { cspNonce: '__CSP_NONCE__' },
+  // That policy admits no data: fonts.
+  build: { assetsInlineLimit: 0 },
   server: {
     proxy: { '^/(?!office|$)': { target: process.env.API_PROXY_TARGET, ws: true } },
   },

@@ -58,5 +58,6 @@ func NewRouter(server *Server) (http.Handler, error) {
 	openapi.RegisterHandlersWithOptions(router.Group("", server.enforceContract), handler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
 	})
+	server.registerOfficeRoutes(router)
 	return router, nil
 }

@@ -1,0 +1,3 @@
+import type { ErrorMessages } from './describeError';
+
+export const accountErrors: ErrorMessages = {};

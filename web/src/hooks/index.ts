@@ -1,0 +1,7 @@
+export { useApiMutation } from './useApiMutation';
+export { useApiQuery } from './useApiQuery';
+export { useNewId } from './useNewId';
+export { useOperation } from './useOperation';
+export { useCompany, useCurrentUser, useFormatters, useSession } from './useSession';
+export { useUrlParams } from './useUrlParams';
+export { useUsers } from './useUsers';

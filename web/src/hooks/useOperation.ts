@@ -1,0 +1,88 @@
+import { useRef } from 'react';
+import { v4 as generateUuid } from 'uuid';
+import { getApiError } from '../../../src/api/errors';
+import {
+  postOperation,
+  type OperationName,
+  type OperationPayload,
+  type OutboxOperation,
+} from '../../../src/api/outbox';
+import type { Changes } from '../../../src/api/schema';
+import { showErrorToast, showSuccessToast } from '../utils/toasts';
+import { useApiMutation } from './useApiMutation';
+import { useDeviceId } from './useSession';
+
+interface SendOptions {
+  /** The version of the job that the user was looking at. */
+  baseVersion?: number;
+  successMessage?: string;
+}
+
+interface OperationSender<Name extends OperationName> {
+  /** Rejects on failure, for a form that shows the error. */
+  send(payload: OperationPayload<Name>, options?: SendOptions): Promise<Changes>;
+  /** Shows a failure in a toast and resolves to null, for a button outside a form. */
+  trySend(payload: OperationPayload<Name>, options?: SendOptions): Promise<Changes | null>;
+  isPending: boolean;
+}
+
+/**
+ * Sends `op` to POST /outbox. Sending the same payload after a failure repeats the operation with
+ * its id, so a request that timed out after committing is not applied twice.
+ */
+export function useOperation<Name extends OperationName>(op: Name): OperationSender<Name> {
+  const deviceId = useDeviceId();
+  const unconfirmedOperation = useRef<OutboxOperation<Name> | null>(null);
+  const mutation = useApiMutation((client, operation: OutboxOperation<Name>) =>
+    postOperation(client, operation),
+  );
+
+  function buildOperation(
+    payload: OperationPayload<Name>,
+    baseVersion: number,
+  ): OutboxOperation<Name> {
+    const previous = unconfirmedOperation.current;
+    if (previous && JSON.stringify(previous.payload) === JSON.stringify(payload)) {
+      return previous;
+    }
+    return {
+      id: generateUuid(),
+      deviceId,
+      op,
+      baseVersion,
+      performedAt: new Date().toISOString(),
+      payload,
+    };
+  }
+
+  async function send(
+    payload: OperationPayload<Name>,
+    { baseVersion = 0, successMessage }: SendOptions = {},
+  ): Promise<Changes> {
+    unconfirmedOperation.current = buildOperation(payload, baseVersion);
+    try {
+      const { changes } = await mutation.mutateAsync(unconfirmedOperation.current);
+      unconfirmedOperation.current = null;
+      if (successMessage) {
+        showSuccessToast(successMessage);
+      }
+      return changes;
+    } catch (error) {
+      // The server stores a conflict as the operation's outcome, so its id would conflict forever.
+      if (getApiError(error)?.code === 'version_conflict') {
+        unconfirmedOperation.current = null;
+      }
+      throw error;
+    }
+  }
+
+  return {
+    send,
+    trySend: (payload, options) =>
+      send(payload, options).catch(error => {
+        showErrorToast(error);
+        return null;
+      }),
+    isPending: mutation.isPending,
+  };
+}

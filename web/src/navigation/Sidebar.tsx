@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Link, NavLink } from 'react-router';
+import { Logo } from '../components/ui/Logo';
+import { useCurrentUser } from '../hooks';
+import classes from './Sidebar.module.css';
+import { SIDEBAR_SECTIONS } from './sidebarSections';
+import { UserMenu } from './UserMenu';
+
+export function Sidebar(): ReactNode {
+  const isAdmin = useCurrentUser().role === 'admin';
+
+  return (
+    <nav aria-label="Main" className={classes.sidebar}>
+      <Link to="/" className={classes.homeLink}>
+        <Logo />
+      </Link>
+      <div className={classes.sections}>
+        {SIDEBAR_SECTIONS.map(({ title, links }) => (
+          <div key={title}>
+            <div className={classes.sectionTitle}>{title}</div>
+            {links
+              .filter(link => isAdmin || !link.isAdminOnly)
+              .map(link => (
+                <NavLink key={link.path} to={link.path} className={classes.link}>
+                  <link.icon size={17} />
+                  {link.label}
+                </NavLink>
+              ))}
+          </div>
+        ))}
+      </div>
+      <UserMenu />
+    </nav>
+  );
+}

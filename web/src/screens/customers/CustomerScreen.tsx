@@ -1,0 +1,33 @@
+import { Badge, SimpleGrid } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router';
+import { Page, QueryView } from '../../components';
+import { useApiQuery } from '../../hooks';
+import { BillingSection } from './components/BillingSection';
+import { ContactTable } from './components/ContactTable';
+import { CustomerActions } from './components/CustomerActions';
+import { SiteTable } from './components/SiteTable';
+
+export function CustomerScreen(): ReactNode {
+  const { id } = useParams();
+  const customerQuery = useApiQuery('/customers/{id}', { id });
+
+  return (
+    <QueryView query={customerQuery}>
+      {customer => (
+        <Page
+          title={customer.name}
+          parent={{ label: 'Customers', path: '/customers' }}
+          badges={customer.isArchived && <Badge color="yellow">Archived</Badge>}
+          actions={<CustomerActions customer={customer} />}
+        >
+          <BillingSection customer={customer} />
+          <SimpleGrid cols={{ base: 1, lg: 2 }}>
+            <ContactTable contacts={customer.contacts} />
+            <SiteTable customer={customer} />
+          </SimpleGrid>
+        </Page>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,39 @@
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Pencil } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { CustomerDetail } from '../../../../../src/api/schema';
+import { useOperation } from '../../../hooks';
+import { CustomerDialog } from './CustomerDialog';
+
+interface Props {
+  customer: CustomerDetail;
+}
+
+export function CustomerActions({ customer }: Props): ReactNode {
+  const [isEditing, editDialog] = useDisclosure();
+  const archiveCustomer = useOperation('archiveCustomer');
+
+  function toggleArchived(): void {
+    archiveCustomer.trySend(
+      { customerId: customer.id, isArchived: !customer.isArchived },
+      {
+        successMessage: customer.isArchived
+          ? 'Customer restored'
+          : 'Customer archived. Their calls and invoices are kept.',
+      },
+    );
+  }
+
+  return (
+    <>
+      <Button variant="default" loading={archiveCustomer.isPending} onClick={toggleArchived}>
+        {customer.isArchived ? 'Restore' : 'Archive'}
+      </Button>
+      <Button leftSection={<Pencil size={16} />} onClick={editDialog.open}>
+        Edit
+      </Button>
+      {isEditing && <CustomerDialog customer={customer} onClose={editDialog.close} />}
+    </>
+  );
+}
