@@ -70,7 +70,7 @@ CREATE INDEX ON jobs (company_id, assignee_id, closed_at);
 CREATE INDEX ON jobs (company_id, machine_id, created_at DESC, id DESC);
 CREATE INDEX ON jobs (company_id, customer_id, closed_at) WHERE customer_id IS NOT NULL;
 CREATE INDEX ON jobs (company_id, source_pm_job_id) WHERE source_pm_job_id IS NOT NULL;
-CREATE INDEX jobs_unreviewed_damage_idx ON jobs (company_id) WHERE damage_flag AND NOT damage_reviewed;
+CREATE INDEX ON jobs (company_id, damage_reviewed, damage_flagged_at) WHERE damage_flag;
 CREATE UNIQUE INDEX jobs_open_schedule_key ON jobs (company_id, schedule_id)
     WHERE closed_at IS NULL AND schedule_id IS NOT NULL;
 
@@ -151,3 +151,67 @@ CREATE TABLE review_items (
     FOREIGN KEY (company_id, user_id) REFERENCES users
 );
 CREATE INDEX ON review_items (company_id, job_id) WHERE resolved_at IS NULL;
+
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- What the office searches, filters and sorts jobs by. Every operation changes its job's version and
+-- so writes to each index of jobs; the indexes here are written only when the text changes.
+CREATE TABLE job_list_entries (
+    company_id    uuid NOT NULL,
+    job_id        uuid NOT NULL,
+    machine_id    uuid NOT NULL,
+    created_at    timestamptz NOT NULL,
+    -- 0 for a PM job.
+    number        integer NOT NULL,
+    type          text NOT NULL,
+    status        text NOT NULL,
+    closed_at     timestamptz,
+    assignee_id   uuid,
+    customer_id   uuid,
+    -- In lower case.
+    unit_number   text NOT NULL,
+    customer_name text NOT NULL,
+    search_text   text NOT NULL,
+    PRIMARY KEY (company_id, job_id)
+) WITH (fillfactor = 90);
+CREATE INDEX ON job_list_entries (company_id, created_at, job_id);
+CREATE INDEX ON job_list_entries (company_id, number, created_at);
+CREATE INDEX ON job_list_entries (company_id, unit_number, created_at);
+CREATE INDEX ON job_list_entries (company_id, customer_name, created_at);
+CREATE INDEX ON job_list_entries (company_id, machine_id);
+CREATE INDEX ON job_list_entries (company_id, customer_id);
+-- A short pending list bounds the time that merging it adds to one operation.
+CREATE INDEX ON job_list_entries USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+
+CREATE FUNCTION save_job_list_entry(job jobs) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO job_list_entries
+    SELECT job.company_id, job.id, job.machine_id, job.created_at, coalesce(job.number, 0), job.type, job.status,
+        job.closed_at, job.assignee_id, job.customer_id, lower(unit_number), lower(job.customer_name),
+        lower(concat_ws(' ', '#' || job.number, unit_number, serial, make, model, description,
+            job.customer_name, job.customer_reference, job.name, job.complaint))
+    FROM machines WHERE company_id = job.company_id AND id = job.machine_id
+    ON CONFLICT (company_id, job_id) DO UPDATE SET status = excluded.status, closed_at = excluded.closed_at,
+        assignee_id = excluded.assignee_id, customer_id = excluded.customer_id, unit_number = excluded.unit_number,
+        customer_name = excluded.customer_name, search_text = excluded.search_text;
+END
+$$;
+
+CREATE FUNCTION refresh_job_list() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF TG_TABLE_NAME = 'jobs' THEN
+        PERFORM save_job_list_entry(NEW);
+    ELSE
+        PERFORM save_job_list_entry(jobs) FROM jobs WHERE company_id = NEW.company_id AND machine_id = NEW.id;
+    END IF;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER refresh_job_list
+    AFTER INSERT OR UPDATE OF status, assignee_id, customer_id, customer_name, customer_reference, complaint, name ON jobs
+    FOR EACH ROW EXECUTE FUNCTION refresh_job_list();
+CREATE TRIGGER refresh_job_list AFTER UPDATE ON machines FOR EACH ROW
+    WHEN ((OLD.unit_number, OLD.serial, OLD.make, OLD.model, OLD.description)
+        <> (NEW.unit_number, NEW.serial, NEW.make, NEW.model, NEW.description))
+    EXECUTE FUNCTION refresh_job_list();

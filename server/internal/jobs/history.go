@@ -51,10 +51,7 @@ func ListMachineHistory(
 		page.NextCursor = &nextCursor
 	}
 
-	jobIDs := make([]uuid.UUID, len(positions))
-	for index, position := range positions {
-		jobIDs[index] = position.ID
-	}
+	jobIDs := collectIDs(positions, func(position historyPosition) uuid.UUID { return position.ID })
 	if page.Calls, err = LoadCalls(ctx, q, actor, jobIDs); err != nil {
 		return page, err
 	}
