@@ -289,6 +289,111 @@ paths:
                 $ref: "#/components/schemas/CustomerDetail"
         default:
           $ref: "#/components/responses/Failure"
+  /dispatch-board:
+    get:
+      operationId: getDispatchBoard
+      summary: Searches and pages the technicians' columns by name.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/JobType"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: Open jobs by assignee.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DispatchBoard"
+        default:
+          $ref: "#/components/responses/Failure"
+  /jobs:
+    get:
+      operationId: listJobs
+      summary: Searches the number, customer, reference, complaint, service name and machine.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/JobType"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/JobStatus"
+        - name: isOpen
+          in: query
+          schema:
+            type: boolean
+        - name: isAssigned
+          in: query
+          schema:
+            type: boolean
+        - name: assigneeId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: customerId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: machineId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/JobSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of calls and PM jobs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The job and the records that it refers to.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobDetail"
+        default:
+          $ref: "#/components/responses/Failure"
+  /jobs/{id}/activity:
+    get:
+      operationId: listJobActivity
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of the job's operations, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobActivityPage"
+        default:
+          $ref: "#/components/responses/Failure"
   /machines/{id}/readings:
     get:
       operationId: listMachineReadings
@@ -747,6 +852,49 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SummaryReport"
+        default:
+          $ref: "#/components/responses/Failure"
+  /damage-reports:
+    get:
+      operationId: listDamageReports
+      summary: Lists the Damage inbox, or with isReviewed the calls that have left it.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: isReviewed
+          in: query
+          schema:
+            type: boolean
+            default: false
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of flagged calls, by the time of the flag.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DamageReportPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /job-reviews:
+    get:
+      operationId: listJobReviews
+      summary: Lists the jobs that have unresolved review items.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of jobs, by the time of their oldest item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobReviewPage"
         default:
           $ref: "#/components/responses/Failure"
   /auth/login:
@@ -1548,6 +1696,8 @@ components:
           $ref: "#/components/schemas/IssueCreditNotePayload"
         voidCreditNote:
           $ref: "#/components/schemas/VoidCreditNotePayload"
+        resolveReviewItems:
+          $ref: "#/components/schemas/ResolveReviewItemsPayload"
       description: Maps each `op` to the schema of its payload.
       type: object
     DraftInvoicePayload:
@@ -1873,6 +2023,216 @@ components:
           $ref: "#/components/schemas/Id"
         isArchived:
           type: boolean
+    JobSort:
+      type: string
+      enum:
+        - createdAt
+        - number
+        - unitNumber
+        - customerName
+        - status
+        - closedAt
+    JobSummary:
+      description: "`title` is the start of a call's complaint, or a PM job's name."
+      type: object
+      required:
+        - id
+        - type
+        - number
+        - version
+        - status
+        - priority
+        - title
+        - customerName
+        - machineId
+        - unitNumber
+        - machineDescription
+        - isMachineDown
+        - holdReason
+        - assigneeId
+        - assigneeName
+        - createdAt
+        - assignedAt
+        - deliveredAt
+        - startedAt
+        - closedAt
+        - dueAt
+        - dueDate
+        - timerStartAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        type:
+          $ref: "#/components/schemas/JobType"
+        number:
+          type: integer
+          nullable: true
+        version:
+          $ref: "#/components/schemas/Version"
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        priority:
+          $ref: "#/components/schemas/Priority"
+        title:
+          type: string
+        customerName:
+          type: string
+        machineId:
+          $ref: "#/components/schemas/Id"
+        unitNumber:
+          type: string
+        machineDescription:
+          type: string
+        isMachineDown:
+          type: boolean
+        holdReason:
+          type: string
+        assigneeId:
+          $ref: "#/components/schemas/NullableId"
+        assigneeName:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        assignedAt:
+          $ref: "#/components/schemas/NullableInstant"
+        deliveredAt:
+          $ref: "#/components/schemas/NullableInstant"
+        startedAt:
+          $ref: "#/components/schemas/NullableInstant"
+        closedAt:
+          $ref: "#/components/schemas/NullableInstant"
+        dueAt:
+          $ref: "#/components/schemas/NullableInstant"
+        dueDate:
+          $ref: "#/components/schemas/NullableDate"
+        timerStartAt:
+          $ref: "#/components/schemas/NullableInstant"
+    JobPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/JobSummary"
+        totalCount:
+          type: integer
+    BoardColumn:
+      description: "`jobs` holds the first 25 of `jobCount`, in the order in which they are worked."
+      type: object
+      required:
+        - assigneeId
+        - assigneeName
+        - isActive
+        - lastSyncedAt
+        - jobCount
+        - jobs
+      properties:
+        assigneeId:
+          $ref: "#/components/schemas/NullableId"
+        assigneeName:
+          type: string
+        isActive:
+          type: boolean
+        lastSyncedAt:
+          $ref: "#/components/schemas/NullableInstant"
+        jobCount:
+          type: integer
+        jobs:
+          type: array
+          items:
+            $ref: "#/components/schemas/JobSummary"
+    DispatchBoard:
+      description: Each active technician has a column, as does any other user with open work.
+      type: object
+      required:
+        - unassigned
+        - items
+        - totalCount
+      properties:
+        unassigned:
+          $ref: "#/components/schemas/BoardColumn"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BoardColumn"
+        totalCount:
+          type: integer
+    JobDetail:
+      description: Has either `call` or `pmJob`.
+      type: object
+      required:
+        - summary
+        - machine
+        - userNames
+        - reviewItems
+        - isInvoiced
+      properties:
+        call:
+          $ref: "#/components/schemas/ServiceCall"
+        pmJob:
+          $ref: "#/components/schemas/PmJob"
+        summary:
+          $ref: "#/components/schemas/JobSummary"
+        machine:
+          $ref: "#/components/schemas/Machine"
+        customer:
+          $ref: "#/components/schemas/Customer"
+        userNames:
+          type: object
+          description: Maps each user id in the job to a name.
+          additionalProperties:
+            type: string
+        reviewItems:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewItem"
+        isInvoiced:
+          type: boolean
+    JobActivity:
+      description: "`assigneeName` names the payload's assigneeId."
+      type: object
+      required:
+        - id
+        - op
+        - payload
+        - isConflict
+        - userName
+        - assigneeName
+        - performedAt
+        - receivedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        op:
+          type: string
+        payload:
+          type: object
+          additionalProperties: true
+        isConflict:
+          type: boolean
+        userName:
+          type: string
+        assigneeName:
+          type: string
+        performedAt:
+          $ref: "#/components/schemas/Instant"
+        receivedAt:
+          $ref: "#/components/schemas/Instant"
+    JobActivityPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/JobActivity"
+        totalCount:
+          type: integer
     MachineStatus:
       type: string
       enum:
@@ -4468,6 +4828,103 @@ components:
         - late_removal
         - meter_unreadable
         - failed_item
+    ReviewItem:
+      type: object
+      required:
+        - id
+        - kind
+        - detail
+        - userName
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/ReviewKind"
+        detail:
+          type: string
+        userName:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    JobReview:
+      type: object
+      required:
+        - id
+        - job
+        - reviewItems
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        job:
+          $ref: "#/components/schemas/JobSummary"
+        reviewItems:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewItem"
+    JobReviewPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/JobReview"
+        totalCount:
+          type: integer
+    DamageReport:
+      type: object
+      required:
+        - id
+        - job
+        - note
+        - flaggedAt
+        - flaggedByName
+        - photoIds
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        job:
+          $ref: "#/components/schemas/JobSummary"
+        note:
+          type: string
+        flaggedAt:
+          $ref: "#/components/schemas/Instant"
+        flaggedByName:
+          type: string
+        photoIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+    DamageReportPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DamageReport"
+        totalCount:
+          type: integer
+    ResolveReviewItemsPayload:
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - jobId
+        - itemIds
+      properties:
+        jobId:
+          $ref: "#/components/schemas/Id"
+        itemIds:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/Id"
     Credentials:
       type: object
       required:

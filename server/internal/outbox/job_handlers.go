@@ -22,4 +22,6 @@ var jobHandlers = handlerTable{
 	"reviewDamage":     newHandler(jobs.ReviewDamage),
 	"removePhoto":      newHandler(jobs.RemovePhoto),
 	"signJob":          newHandler(jobs.SignJob),
+
+	"resolveReviewItems": newHandler(jobs.ResolveReviewItems),
 }
