@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
+import { isAxiosError } from 'axios';
 import type { ApiError, ErrorCode } from './schema';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -24,12 +24,4 @@ export function getRejectionCode(error: unknown): ErrorCode | null {
     return null;
   }
   return code === 'account_inactive' ? null : code;
-}
-
-/** Returns the error for a 2xx response that a proxy or captive portal sent in place of this API. */
-export function createForeignResponseError({ config, status }: AxiosResponse): AxiosError {
-  return new AxiosError(
-    `response to ${config.url} with status ${status} is not from this API`,
-    AxiosError.ERR_BAD_RESPONSE,
-  );
 }

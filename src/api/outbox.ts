@@ -1,5 +1,8 @@
+import { isAxiosError } from 'axios';
 import type { ApiClient } from './client';
-import type { Operation, OperationPayloads, OperationResult } from './schema';
+import { getApiError } from './errors';
+import { getResponseBody } from './responses';
+import type { Operation, OperationConflict, OperationPayloads, OperationResult } from './schema';
 
 export type OperationName = keyof OperationPayloads;
 export type OperationPayload<Name extends OperationName> = NonNullable<OperationPayloads[Name]>;
@@ -12,8 +15,13 @@ export type OutboxOperation<Name extends OperationName = OperationName> = {
 export async function postOperation<Name extends OperationName>(
   client: ApiClient,
   operation: OutboxOperation<Name>,
-  signal?: AbortSignal,
 ): Promise<OperationResult> {
-  const response = await client.post<OperationResult>('/outbox', operation, { signal });
-  return response.data;
+  return getResponseBody(await client.post<OperationResult>('/outbox', operation), 'operationId');
+}
+
+/** Returns the body of a 409 from `postOperation`, or null for any other error. */
+export function getOperationConflict(error: unknown): OperationConflict | null {
+  return isAxiosError<OperationConflict>(error) && getApiError(error)?.code === 'version_conflict'
+    ? (error.response?.data ?? null)
+    : null;
 }

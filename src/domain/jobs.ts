@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { PmJob, ServiceCall, User } from '../api/schema';
+import type { LaborEntry, PmJob, ServiceCall, User } from '../api/schema';
 import { isDispatcher } from './roles';
 
 export type Job = ServiceCall | PmJob;
@@ -34,11 +34,14 @@ export function isJobInScope(job: Job, user: User, time: number): boolean {
     : closedDays < TECHNICIAN_CLOSED_JOB_DAYS && job.assigneeId === user.id;
 }
 
-export function getCompletionError(call: ServiceCall, findings: string): CompletionError | null {
+export function getCompletionError(
+  findings: string,
+  laborEntries: LaborEntry[],
+): CompletionError | null {
   if (findings.trim() === '') {
     return 'findings_required';
   }
-  return call.laborEntries.some(entry => entry.endAt === null) ? 'timer_running' : null;
+  return laborEntries.some(entry => entry.endAt === null) ? 'timer_running' : null;
 }
 
 export function isChecklistComplete(pmJob: PmJob): boolean {
@@ -50,4 +53,14 @@ export function formatJobReference(job: Job): string {
     return job.name;
   }
   return job.number === PENDING_CALL_NUMBER ? 'Number pending' : `#${job.number}`;
+}
+
+/** Names a job at the start of a sentence. */
+export function formatJobTitle(job: Job): string {
+  if (job.type === 'pm') {
+    return job.name;
+  }
+  return job.number === PENDING_CALL_NUMBER
+    ? `Call for ${job.customerName}`
+    : `Call #${job.number}`;
 }

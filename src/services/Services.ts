@@ -26,3 +26,6 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
 }
+
+/** The services that need no React. */
+export type DeviceServices = Omit<Services, 'BarcodeScanner' | 'DatePicker'>;

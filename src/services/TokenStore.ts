@@ -1,7 +1,7 @@
-export interface Tokens {
-  accessToken: string;
-  refreshToken: string;
-}
+import type { Session } from '../api/schema';
+
+/** The tokens are stored with their user, so they can never be paired with another user's outbox. */
+export type Tokens = Session;
 
 /** The platform keychain. */
 export interface TokenStore {

@@ -19,7 +19,11 @@ export const entryEffects = {
         endAt: null,
         minutes: 0,
       };
-      return { ...startJob(job, performedAt), laborEntries: [...job.laborEntries, entry] };
+      return {
+        ...startJob(job, performedAt),
+        assigneeId: job.assigneeId ?? actor.id,
+        laborEntries: [...job.laborEntries, entry],
+      };
     }),
 
   stopTimer: ({ jobId, laborEntryId }, { records, performedAt }) =>

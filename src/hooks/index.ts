@@ -1,0 +1,16 @@
+export type { JobPhoto, UploadState } from '../redux/photos/slice';
+export type { Connectivity, SyncMarker } from '../redux/status/selectors';
+export type { UnsyncedItem } from '../redux/status/unsyncedItems';
+export * from './account';
+export { useServices } from './context';
+export * from './drafts';
+export * from './jobs';
+export * from './machineHistory';
+export * from './notifications';
+export * from './operations';
+export * from './photos';
+export * from './records';
+export * from './reports';
+export * from './RuntimeProvider';
+export * from './syncStatus';
+export * from './time';

@@ -1,0 +1,89 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Changes, Company, MeterReading } from '../../api/schema';
+import { sortNewestFirst } from '../../domain/ordering';
+import {
+  EMPTY_RECORDS,
+  indexById,
+  listItems,
+  type Collection,
+  type Records,
+} from '../../domain/records';
+import { operationSettled, pageReceived, signedOut } from '../actions';
+
+/** The records as the server last sent them. */
+export interface RecordsState extends Records {
+  company: Company | null;
+  /** Stored jobs that have left the user's scope. */
+  removedJobIds: string[];
+}
+
+const initialState: RecordsState = { ...EMPTY_RECORDS, company: null, removedJobIds: [] };
+
+export const jobsPruned = createAction<string[]>('records/jobsPruned');
+
+// This reducer avoids Immer, which would traverse and freeze tens of thousands of records.
+export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {
+  if (pageReceived.match(action)) {
+    const { page, isFirstPage } = action.payload;
+    return mergeChanges(isFirstPage ? resetRecords(state) : state, page.changes);
+  }
+  if (operationSettled.match(action)) {
+    return mergeChanges(state, action.payload.changes);
+  }
+  if (jobsPruned.match(action)) {
+    return deleteJobs(state, new Set(action.payload));
+  }
+  return signedOut.match(action) ? initialState : state;
+}
+
+/** Jobs are only marked as removed, because some have unsent work or an open screen. */
+function resetRecords({ jobs }: RecordsState): RecordsState {
+  return { ...initialState, jobs, removedJobIds: Object.keys(jobs) };
+}
+
+function mergeChanges(state: RecordsState, changes: Changes): RecordsState {
+  const { company, ...lists } = changes;
+  const newlyRemovedIds = changes.removedJobIds.filter(id => state.jobs[id]);
+  const changedLists = Object.values({ ...lists, removedJobIds: newlyRemovedIds });
+  if (!company && changedLists.every(list => list.length === 0)) {
+    return state;
+  }
+
+  const jobs = indexById([...changes.calls, ...changes.pmJobs]);
+  const removedJobIds = new Set([...state.removedJobIds, ...newlyRemovedIds]);
+  return {
+    company: company ?? state.company,
+    users: mergeCollection(state.users, indexById(changes.users)),
+    customers: mergeCollection(state.customers, indexById(changes.customers)),
+    machines: mergeCollection(state.machines, indexById(changes.machines)),
+    readings: mergeCollection(state.readings, groupReadings(changes)),
+    schedules: mergeCollection(state.schedules, indexById(changes.schedules)),
+    templates: mergeCollection(state.templates, indexById(changes.templates)),
+    catalogParts: mergeCollection(state.catalogParts, indexById(changes.catalogParts)),
+    jobs: mergeCollection(state.jobs, jobs),
+    removedJobIds: [...removedJobIds].filter(id => !jobs[id]),
+  };
+}
+
+function mergeCollection<Item>(
+  stored: Collection<Item>,
+  received: Collection<Item>,
+): Collection<Item> {
+  return Object.keys(received).length === 0 ? stored : { ...stored, ...received };
+}
+
+function groupReadings({ machines, readings }: Changes): Collection<MeterReading[]> {
+  const groups: Collection<MeterReading[]> = Object.fromEntries(machines.map(({ id }) => [id, []]));
+  for (const reading of sortNewestFirst(readings, ({ takenAt }) => takenAt)) {
+    groups[reading.machineId]?.push(reading);
+  }
+  return groups;
+}
+
+function deleteJobs(state: RecordsState, jobIds: Set<string>): RecordsState {
+  return {
+    ...state,
+    jobs: indexById(listItems(state.jobs).filter(job => !jobIds.has(job.id))),
+    removedJobIds: state.removedJobIds.filter(id => !jobIds.has(id)),
+  };
+}

@@ -1,0 +1,47 @@
+import type { PhoneOperationName } from '../../domain/applyOperation';
+import { listRecordEntries, selectOutboxEntries } from '../outbox/selectors';
+import { selectUnsentUploads } from '../photos/selectors';
+import type { RootState } from '../rootReducer';
+
+export type Connectivity = 'online' | 'offline' | 'unreachable';
+export type SyncMarker = 'pending' | 'failed';
+
+export interface SyncStatus {
+  connectivity: Connectivity;
+  /** Counts operations and photos, including the failed ones. */
+  unsyncedCount: number;
+  failedCount: number;
+  /** Null until the first pull has ended. */
+  lastSyncAt: string | null;
+}
+
+export function selectSyncStatus(state: RootState): SyncStatus {
+  const unsentItems = [...selectOutboxEntries(state), ...selectUnsentUploads(state)];
+  return {
+    connectivity: selectConnectivity(state),
+    unsyncedCount: unsentItems.length,
+    failedCount: unsentItems.filter(item => item.lastError).length,
+    lastSyncAt: state.sync.lastPull?.serverTime ?? null,
+  };
+}
+
+/** Selects the state of a record's unsent changes, or with `op` only of those operations. */
+export function selectSyncMarker(
+  state: RootState,
+  recordId: string,
+  op?: PhoneOperationName,
+): SyncMarker | null {
+  const uploads = op ? [] : selectUnsentUploads(state).filter(({ jobId }) => jobId === recordId);
+  const unsentItems = [...listRecordEntries(state, recordId, op), ...uploads];
+  if (unsentItems.length === 0) {
+    return null;
+  }
+  return unsentItems.some(item => item.lastError) ? 'failed' : 'pending';
+}
+
+function selectConnectivity({ status }: RootState): Connectivity {
+  if (status.isServerReachable ?? status.isNetworkConnected) {
+    return 'online';
+  }
+  return status.isNetworkConnected ? 'unreachable' : 'offline';
+}

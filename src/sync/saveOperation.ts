@@ -1,0 +1,88 @@
+import { v4 as createUuid } from 'uuid';
+import type { OperationContent, PhoneOperation } from '../domain/applyOperation';
+import type { RunningTimer } from '../domain/labor';
+import { getSubjectId } from '../domain/operationIds';
+import { listItems } from '../domain/records';
+import { operationsQueued } from '../redux/actions';
+import { draftChanged } from '../redux/drafts/slice';
+import { selectRunningTimer } from '../redux/records/jobSelectors';
+import type { RootState } from '../redux/rootReducer';
+import { getServerInstant, type UserSession } from './session';
+
+/** Resolves once the operation is in storage. After a rejection it is neither shown nor sent. */
+export function saveOperation(session: UserSession, content: OperationContent): Promise<void> {
+  return queueOperations(session, state => {
+    // The server would stop the timer itself, but only stopTimer preserves the duration under clock skew.
+    const timer = selectRunningTimer(state);
+    const endsWork = content.op === 'holdCall' || content.op === 'completePmJob';
+    return endsWork && timer?.job.id === content.payload.jobId
+      ? [createStopTimer(timer), content]
+      : [content];
+  });
+}
+
+/** Stops the user's timer on any other job first. */
+export function startTimer(session: UserSession, jobId: string): Promise<void> {
+  return queueOperations(session, state => {
+    const timer = selectRunningTimer(state);
+    if (timer?.job.id === jobId) {
+      return [];
+    }
+    return [
+      ...(timer ? [createStopTimer(timer)] : []),
+      { op: 'startTimer', payload: { jobId, laborEntryId: createUuid() } },
+    ];
+  });
+}
+
+export function stopTimer(session: UserSession): Promise<void> {
+  return queueOperations(session, state => {
+    const timer = selectRunningTimer(state);
+    return timer ? [createStopTimer(timer)] : [];
+  });
+}
+
+/** Replaces the draft of a call's findings or a checklist item's note. */
+export function changeDraft(
+  session: UserSession,
+  recordId: string,
+  content: OperationContent<'saveFindings' | 'answerChecklistItem'>,
+): void {
+  session.store.dispatch(draftChanged({ recordId, operation: createOperation(session, content) }));
+}
+
+export function queueDrafts(session: UserSession): Promise<void> {
+  return queueOperations(session, () => []);
+}
+
+/** Queues every draft ahead of the new operations, which preserves the order of the user's actions. */
+async function queueOperations(
+  session: UserSession,
+  listContents: (state: RootState) => OperationContent[],
+): Promise<void> {
+  await session.store.commitAction(state =>
+    operationsQueued([
+      ...listItems(state.drafts.operations),
+      ...listContents(state).map(content => createOperation(session, content)),
+    ]),
+  );
+  session.requestSync();
+}
+
+function createOperation(session: UserSession, content: OperationContent): PhoneOperation {
+  const { device, records } = session.store.getState();
+  return {
+    ...content,
+    id: createUuid(),
+    deviceId: device.deviceId,
+    baseVersion: records.jobs[getSubjectId(content)]?.version ?? 0,
+    performedAt: getServerInstant(session),
+  };
+}
+
+function createStopTimer({ job, entry }: RunningTimer): OperationContent {
+  return {
+    op: 'stopTimer',
+    payload: { jobId: job.id, laborEntryId: entry.id, startAt: entry.startAt },
+  };
+}
