@@ -394,6 +394,86 @@ paths:
                 $ref: "#/components/schemas/JobActivityPage"
         default:
           $ref: "#/components/responses/Failure"
+  /machines:
+    get:
+      operationId: listMachines
+      summary: Searches unit numbers, serials, makes, models and descriptions.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/MachineStatus"
+        - name: excludeRetired
+          in: query
+          schema:
+            type: boolean
+        - name: ownerCustomerId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/MachineSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of machines.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MachinePage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /machines/{id}:
+    get:
+      operationId: getMachine
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The machine with its unarchived schedules.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MachineDetail"
+        default:
+          $ref: "#/components/responses/Failure"
+  /unit-numbers/next:
+    get:
+      operationId: getNextUnitNumber
+      summary: Suggests a unit number for a customer's machine.
+      x-minimum-role: dispatcher
+      responses:
+        "200":
+          description: The successor of the highest number in the series C-0001, C-0002.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnitNumberSuggestion"
+        default:
+          $ref: "#/components/responses/Failure"
+  /unit-labels:
+    post:
+      operationId: renderUnitLabels
+      summary: Renders a label for each machine, in unit number order. Its QR code holds the unit number.
+      x-minimum-role: dispatcher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UnitLabelRequest"
+      responses:
+        "200":
+          $ref: "#/components/responses/Pdf"
+        default:
+          $ref: "#/components/responses/Failure"
   /machines/{id}/readings:
     get:
       operationId: listMachineReadings
@@ -625,6 +705,67 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/HistoryPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /templates:
+    get:
+      operationId: listTemplates
+      summary: Searches the names of unarchived templates.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/TemplateSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of templates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TemplatePage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /schedules:
+    get:
+      operationId: listUpcomingServices
+      summary: Lists the schedules that have an open job or are expected to be due within `withinDays`.
+      x-minimum-role: dispatcher
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: withinDays
+          in: query
+          required: true
+          schema:
+            type: integer
+            minimum: 0
+            maximum: 3660
+        - name: assigneeId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: isUnassigned
+          in: query
+          schema:
+            type: boolean
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/ScheduleSort"
+        - $ref: "#/components/parameters/Order"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of schedules.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SchedulePage"
         default:
           $ref: "#/components/responses/Failure"
   /photos:
@@ -1319,6 +1460,12 @@ components:
         - checklist_incomplete
         - service_already_open
         - machine_retired
+        - template_in_use
+        - schedule_exists
+        - schedule_archived
+        - schedule_limit_reached
+        - included_schedule_invalid
+        - last_done_in_future
         - photo_invalid
         - photo_too_large
         - amount_exceeds_balance
@@ -1674,6 +1821,8 @@ components:
           $ref: "#/components/schemas/ArchiveTemplatePayload"
         createSchedule:
           $ref: "#/components/schemas/CreateSchedulePayload"
+        applySchedule:
+          $ref: "#/components/schemas/ApplySchedulePayload"
         updateSchedule:
           $ref: "#/components/schemas/UpdateSchedulePayload"
         archiveSchedule:
@@ -2301,6 +2450,113 @@ components:
           $ref: "#/components/schemas/Instant"
         version:
           $ref: "#/components/schemas/Version"
+    MachineSort:
+      type: string
+      enum:
+        - unitNumber
+        - description
+        - make
+        - serial
+        - year
+        - status
+        - lastMeterHours
+    MachineListItem:
+      type: object
+      required:
+        - id
+        - unitNumber
+        - serial
+        - make
+        - model
+        - year
+        - description
+        - status
+        - ownerCustomerId
+        - ownerName
+        - lastMeterHours
+        - lastReadingAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        unitNumber:
+          type: string
+        serial:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        description:
+          type: string
+        status:
+          $ref: "#/components/schemas/MachineStatus"
+        ownerCustomerId:
+          $ref: "#/components/schemas/NullableId"
+        ownerName:
+          type: string
+        lastMeterHours:
+          type: number
+          format: double
+          nullable: true
+        lastReadingAt:
+          $ref: "#/components/schemas/NullableInstant"
+    MachinePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MachineListItem"
+        totalCount:
+          type: integer
+    MachineDetail:
+      type: object
+      required:
+        - machine
+        - ownerName
+        - schedules
+      properties:
+        machine:
+          $ref: "#/components/schemas/Machine"
+        ownerName:
+          type: string
+        schedules:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleOverview"
+    UnitNumberSuggestion:
+      type: object
+      required:
+        - unitNumber
+      properties:
+        unitNumber:
+          type: string
+    LabelSheet:
+      description: "`letter` is Avery 5163 (10 labels of 4 by 2 in), and `a4` is Avery L7163 (14 of 99.1 by 38.1 mm)."
+      type: string
+      enum:
+        - letter
+        - a4
+    UnitLabelRequest:
+      type: object
+      required:
+        - machineIds
+        - sheet
+      properties:
+        machineIds:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/Id"
+        sheet:
+          $ref: "#/components/schemas/LabelSheet"
     MeterReading:
       type: object
       required:
@@ -3919,6 +4175,9 @@ components:
         version:
           $ref: "#/components/schemas/Version"
     PmSchedule:
+      description: |
+        `lastDoneHours` is on the scale of the current meter, so it can be negative after a replacement.
+        `postponedUntil` is present from the cancellation of a due job until the next job is created.
       type: object
       required:
         - id
@@ -3962,6 +4221,8 @@ components:
           nullable: true
         nextDueDate:
           $ref: "#/components/schemas/NullableDate"
+        postponedUntil:
+          $ref: "#/components/schemas/Date"
         includedScheduleIds:
           type: array
           items:
@@ -3970,6 +4231,134 @@ components:
           type: boolean
         version:
           $ref: "#/components/schemas/Version"
+    TemplateSort:
+      type: string
+      enum:
+        - name
+        - itemCount
+        - machineCount
+    TemplateListItem:
+      type: object
+      required:
+        - id
+        - name
+        - items
+        - machineCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TemplateItem"
+        machineCount:
+          type: integer
+    TemplatePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TemplateListItem"
+        totalCount:
+          type: integer
+    ScheduleSort:
+      type: string
+      enum:
+        - expectedDate
+        - unitNumber
+        - templateName
+    OpenPmJob:
+      type: object
+      required:
+        - id
+        - scheduleId
+        - name
+        - status
+        - assigneeId
+        - version
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        scheduleId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        status:
+          $ref: "#/components/schemas/JobStatus"
+        assigneeId:
+          $ref: "#/components/schemas/NullableId"
+        version:
+          $ref: "#/components/schemas/Version"
+    ScheduleOverview:
+      description: |
+        `expectedDate` is the earlier of the due date and the day on which average usage reaches the due hours.
+        `openJob` is the schedule's own job, or that of a larger service which includes it. `assigneeName` is
+        the assignee of that job, else the active assignee of the schedule.
+      type: object
+      required:
+        - schedule
+        - templateName
+        - unitNumber
+        - description
+        - lastMeterHours
+        - averageDailyHours
+        - companyDate
+        - expectedDate
+        - assigneeName
+      properties:
+        schedule:
+          $ref: "#/components/schemas/PmSchedule"
+        templateName:
+          type: string
+        unitNumber:
+          type: string
+        description:
+          type: string
+        lastMeterHours:
+          type: number
+          format: double
+          nullable: true
+        averageDailyHours:
+          type: number
+          format: double
+          nullable: true
+        companyDate:
+          $ref: "#/components/schemas/Date"
+        expectedDate:
+          $ref: "#/components/schemas/NullableDate"
+        assigneeName:
+          type: string
+        openJob:
+          $ref: "#/components/schemas/OpenPmJob"
+    SchedulePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ScheduleOverview"
+        totalCount:
+          type: integer
+    IntervalHours:
+      type: number
+      format: double
+      minimum: 0.1
+      maximum: 100000
+      nullable: true
+    IntervalDays:
+      type: integer
+      minimum: 1
+      maximum: 3660
+      nullable: true
     ChecklistResult:
       type: object
       required:
@@ -4038,16 +4427,9 @@ components:
         templateId:
           $ref: "#/components/schemas/Id"
         intervalHours:
-          type: number
-          format: double
-          minimum: 0.1
-          maximum: 100000
-          nullable: true
+          $ref: "#/components/schemas/IntervalHours"
         intervalDays:
-          type: integer
-          minimum: 1
-          maximum: 3660
-          nullable: true
+          $ref: "#/components/schemas/IntervalDays"
         assigneeId:
           $ref: "#/components/schemas/NullableId"
         lastDoneHours:
@@ -4055,6 +4437,35 @@ components:
         lastDoneAt:
           $ref: "#/components/schemas/Instant"
         includedScheduleIds:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/Id"
+    ApplySchedulePayload:
+      description: |
+        Adds one schedule to each machine, starting from its current reading and today. It skips retired machines
+        and those that have this template. Each schedule includes its machine's schedules of `includedTemplateIds`.
+      x-minimum-role: dispatcher
+      type: object
+      required:
+        - machineIds
+        - templateId
+      properties:
+        machineIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/Id"
+        templateId:
+          $ref: "#/components/schemas/Id"
+        intervalHours:
+          $ref: "#/components/schemas/IntervalHours"
+        intervalDays:
+          $ref: "#/components/schemas/IntervalDays"
+        assigneeId:
+          $ref: "#/components/schemas/NullableId"
+        includedTemplateIds:
           type: array
           maxItems: 20
           items:
@@ -4072,16 +4483,9 @@ components:
         templateId:
           $ref: "#/components/schemas/Id"
         intervalHours:
-          type: number
-          format: double
-          minimum: 0.1
-          maximum: 100000
-          nullable: true
+          $ref: "#/components/schemas/IntervalHours"
         intervalDays:
-          type: integer
-          minimum: 1
-          maximum: 3660
-          nullable: true
+          $ref: "#/components/schemas/IntervalDays"
         assigneeId:
           $ref: "#/components/schemas/NullableId"
         lastDoneHours:
@@ -4795,9 +5199,11 @@ components:
           type: string
         callCount:
           type: integer
+          description: The calls in the range, and the one before it if a call repeats it.
         lastCallAt:
           $ref: "#/components/schemas/Instant"
     TechnicianLoad:
+      description: The work that is open now, whatever the range.
       type: object
       required:
         - userId

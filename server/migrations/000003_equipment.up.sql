@@ -10,7 +10,11 @@ CREATE TABLE machines (
     status              text NOT NULL DEFAULT 'in_service' CHECK (status IN ('in_service', 'down', 'retired')),
     owner_customer_id   uuid,
     last_meter_hours    numeric(10, 2),
+    last_reading_at     timestamptz,
     average_daily_hours numeric(10, 2),
+    search_text         text NOT NULL GENERATED ALWAYS AS (
+        lower(unit_number || ' ' || serial || ' ' || make || ' ' || model || ' ' || description)
+    ) STORED,
     created_at          timestamptz NOT NULL,
     version             bigint NOT NULL,
     PRIMARY KEY (company_id, id),
@@ -18,6 +22,7 @@ CREATE TABLE machines (
 );
 CREATE UNIQUE INDEX machines_unit_number_key ON machines (company_id, lower(unit_number));
 CREATE INDEX ON machines (company_id, version);
+CREATE INDEX ON machines (company_id, owner_customer_id) WHERE owner_customer_id IS NOT NULL;
 
 CREATE TABLE meter_readings (
     company_id           uuid NOT NULL,

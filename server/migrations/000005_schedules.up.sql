@@ -39,4 +39,16 @@ CREATE TABLE pm_schedules (
     CHECK (interval_hours IS NOT NULL OR interval_days IS NOT NULL)
 );
 CREATE INDEX ON pm_schedules (company_id, machine_id);
+CREATE UNIQUE INDEX pm_schedules_template_key ON pm_schedules (company_id, template_id, machine_id) WHERE NOT is_archived;
 CREATE INDEX ON pm_schedules (company_id, version);
+
+-- Each schedule with its machine and the inputs of the due rule.
+CREATE VIEW pm_schedule_states AS
+SELECT schedule.*, company.time_zone,
+    machine.unit_number, machine.description, machine.search_text, machine.last_meter_hours, machine.average_daily_hours,
+    NOT schedule.is_archived AND machine.status <> 'retired' AS is_active,
+    schedule.last_done_hours + schedule.interval_hours AS next_due_hours,
+    (schedule.last_done_at AT TIME ZONE company.time_zone)::date + schedule.interval_days AS next_due_date
+FROM pm_schedules AS schedule
+JOIN companies AS company ON company.id = schedule.company_id
+JOIN machines AS machine ON machine.company_id = schedule.company_id AND machine.id = schedule.machine_id;

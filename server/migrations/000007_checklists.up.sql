@@ -7,9 +7,29 @@ CREATE TABLE checklist_items (
     ad_hoc      boolean NOT NULL,
     result      text CHECK (result IN ('pass', 'fail', 'na')),
     note        text NOT NULL DEFAULT '',
-    answered_by uuid,
+    -- The user and the revision of the last change; NULL and 0 for an untouched template item.
+    changed_by  uuid,
+    revision    bigint NOT NULL DEFAULT 0,
+    answered_by uuid GENERATED ALWAYS AS (CASE WHEN result IS NOT NULL THEN changed_by END) STORED,
     PRIMARY KEY (company_id, id),
     FOREIGN KEY (company_id, job_id) REFERENCES jobs,
-    FOREIGN KEY (company_id, answered_by) REFERENCES users
+    FOREIGN KEY (company_id, changed_by) REFERENCES users
 );
 CREATE INDEX ON checklist_items (company_id, job_id);
+
+-- The schedules whose checklists a PM job was created with. Completing the job resets all of them.
+CREATE TABLE pm_job_schedules (
+    company_id  uuid NOT NULL,
+    job_id      uuid NOT NULL,
+    schedule_id uuid NOT NULL,
+    PRIMARY KEY (company_id, job_id, schedule_id),
+    FOREIGN KEY (company_id, job_id) REFERENCES jobs,
+    FOREIGN KEY (company_id, schedule_id) REFERENCES pm_schedules
+);
+
+-- The open jobs that will reset each schedule: its own, and those of larger services that include it.
+CREATE VIEW open_pm_job_schedules AS
+SELECT job.company_id, owner.machine_id, covered.schedule_id, job.id AS job_id, covered.schedule_id = owner.id AS is_own_job
+FROM pm_schedules AS owner
+JOIN jobs AS job ON job.company_id = owner.company_id AND job.schedule_id = owner.id AND job.closed_at IS NULL
+JOIN pm_job_schedules AS covered ON covered.company_id = job.company_id AND covered.job_id = job.id;

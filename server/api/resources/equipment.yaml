@@ -1,4 +1,63 @@
 paths:
+  /machines:
+    get:
+      operationId: listMachines
+      summary: Searches unit numbers, serials, makes, models and descriptions.
+      x-minimum-role: dispatcher
+      parameters:
+        - { $ref: '#/components/parameters/Search' }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/MachineStatus' } }
+        - { name: excludeRetired, in: query, schema: { type: boolean } }
+        - { name: ownerCustomerId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: sort, in: query, schema: { $ref: '#/components/schemas/MachineSort' } }
+        - { $ref: '#/components/parameters/Order' }
+        - { $ref: '#/components/parameters/Page' }
+        - { $ref: '#/components/parameters/PageSize' }
+      responses:
+        '200':
+          description: One page of machines.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MachinePage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /machines/{id}:
+    get:
+      operationId: getMachine
+      x-minimum-role: dispatcher
+      parameters:
+        - { $ref: '#/components/parameters/PathId' }
+      responses:
+        '200':
+          description: The machine with its unarchived schedules.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MachineDetail' }
+        default: { $ref: '#/components/responses/Failure' }
+  /unit-numbers/next:
+    get:
+      operationId: getNextUnitNumber
+      summary: Suggests a unit number for a customer's machine.
+      x-minimum-role: dispatcher
+      responses:
+        '200':
+          description: The successor of the highest number in the series C-0001, C-0002.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnitNumberSuggestion' }
+        default: { $ref: '#/components/responses/Failure' }
+  /unit-labels:
+    post:
+      operationId: renderUnitLabels
+      summary: Renders a label for each machine, in unit number order. Its QR code holds the unit number.
+      x-minimum-role: dispatcher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UnitLabelRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Pdf' }
+        default: { $ref: '#/components/responses/Failure' }
   /machines/{id}/readings:
     get:
       operationId: listMachineReadings
@@ -65,6 +124,67 @@ components:
           }
         createdAt: { $ref: '#/components/schemas/Instant' }
         version: { $ref: '#/components/schemas/Version' }
+    MachineSort:
+      { type: string, enum: [unitNumber, description, make, serial, year, status, lastMeterHours] }
+    MachineListItem:
+      type: object
+      required:
+        [
+          id,
+          unitNumber,
+          serial,
+          make,
+          model,
+          year,
+          description,
+          status,
+          ownerCustomerId,
+          ownerName,
+          lastMeterHours,
+          lastReadingAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        unitNumber: { type: string }
+        serial: { type: string }
+        make: { type: string }
+        model: { type: string }
+        year: { type: integer, nullable: true }
+        description: { type: string }
+        status: { $ref: '#/components/schemas/MachineStatus' }
+        ownerCustomerId: { $ref: '#/components/schemas/NullableId' }
+        ownerName: { type: string }
+        lastMeterHours: { type: number, format: double, nullable: true }
+        lastReadingAt: { $ref: '#/components/schemas/NullableInstant' }
+    MachinePage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MachineListItem' } }
+        totalCount: { type: integer }
+    MachineDetail:
+      type: object
+      required: [machine, ownerName, schedules]
+      properties:
+        machine: { $ref: '#/components/schemas/Machine' }
+        ownerName: { type: string }
+        schedules: { type: array, items: { $ref: '#/components/schemas/ScheduleOverview' } }
+    UnitNumberSuggestion:
+      type: object
+      required: [unitNumber]
+      properties:
+        unitNumber: { type: string }
+    LabelSheet:
+      description: '`letter` is Avery 5163 (10 labels of 4 by 2 in), and `a4` is Avery L7163 (14 of 99.1 by 38.1 mm).'
+      type: string
+      enum: [letter, a4]
+    UnitLabelRequest:
+      type: object
+      required: [machineIds, sheet]
+      properties:
+        machineIds:
+          { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/Id' } }
+        sheet: { $ref: '#/components/schemas/LabelSheet' }
     MeterReading:
       type: object
       required: [id, machineId, hours, takenAt, byUserId, sourceJobId, replacedMeterHours, isVoided]

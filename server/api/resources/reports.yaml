@@ -48,9 +48,14 @@ components:
         machineId: { $ref: '#/components/schemas/Id' }
         unitNumber: { type: string }
         description: { type: string }
-        callCount: { type: integer }
+        callCount:
+          {
+            type: integer,
+            description: 'The calls in the range, and the one before it if a call repeats it.',
+          }
         lastCallAt: { $ref: '#/components/schemas/Instant' }
     TechnicianLoad:
+      description: The work that is open now, whatever the range.
       type: object
       required: [userId, name, callCount, pmJobCount]
       properties:

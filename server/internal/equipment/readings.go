@@ -62,7 +62,7 @@ func VoidReading(ctx context.Context, tx *database.CompanyTx, readingID uuid.UUI
 // previous reading. Less than a day of data, or a rate outside 0 to 24, gives no average.
 func refreshMeters(ctx context.Context, tx *database.CompanyTx, machineIDs []uuid.UUID) error {
 	_, err := tx.Exec(ctx, `
-		UPDATE machines SET version = $3, last_meter_hours = latest.hours,
+		UPDATE machines SET version = $3, last_meter_hours = latest.hours, last_reading_at = latest.taken_at,
 			average_daily_hours = CASE WHEN usage.daily_hours BETWEEN 0 AND 24 THEN usage.daily_hours END
 		FROM unnest($2::uuid[]) AS requested_id
 		LEFT JOIN LATERAL (

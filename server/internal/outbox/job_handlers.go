@@ -14,7 +14,6 @@ var jobHandlers = handlerTable{
 	"completeCall":     newHandler(jobs.CompleteCall),
 	"holdCall":         newHandler(jobs.HoldCall),
 	"resumeCall":       newHandler(jobs.ResumeCall),
-	"cancelJob":        newHandler(jobs.CancelJob),
 	"reopenCall":       newHandler(jobs.ReopenCall),
 	"addPart":          newHandler(jobs.AddPart),
 	"removePart":       newHandler(jobs.RemovePart),
