@@ -31,7 +31,22 @@ export function createBrowserServices(apiBaseUrl: string, query: URLSearchParams
     WebSocket,
     requestPermission: () => localNotifications.getPermission(),
   });
-  return { ...createFakeServices(device), camera, localNotifications, pushGateway };
+
+  /** Simulates a user who grants both permissions in Settings and returns to the app. */
+  async function openSystemSettings(): Promise<void> {
+    device.appLifecycle.setForeground(false);
+    camera.permission = 'granted';
+    localNotifications.permission = 'granted';
+    device.appLifecycle.setForeground(true);
+  }
+
+  return {
+    ...createFakeServices(device),
+    camera,
+    localNotifications,
+    openSystemSettings,
+    pushGateway,
+  };
 }
 
 function forwardBrowserEvents({ networkStatus, appLifecycle }: FakeDevice): void {

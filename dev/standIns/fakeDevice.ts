@@ -19,6 +19,7 @@ export interface FakeDevice {
   clock: FakeClock;
   localNotifications: FakeLocalNotifications;
   networkStatus: FakeNetworkStatus;
+  openSystemSettings(): Promise<void>;
   photoFiles: FakePhotoFiles;
   pushGateway: FakePushGateway;
   storage: FakeStorage;
@@ -37,6 +38,7 @@ export function createFakeDevice(
     clock,
     localNotifications,
     networkStatus: new FakeNetworkStatus(),
+    openSystemSettings: async () => {},
     photoFiles: new FakePhotoFiles(createBackingStorage('photos')),
     pushGateway: new FakePushGateway(localNotifications),
     storage: new FakeStorage(createBackingStorage('state')),

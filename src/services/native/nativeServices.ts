@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Services } from '../Services';
 import { WebSocketPushGateway } from '../WebSocketPushGateway';
 import { appLifecycle } from './appLifecycle';
@@ -23,6 +23,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
     localNotifications: createLocalNotifications(),
     networkStatus: createNetworkStatus(),
+    openSystemSettings: () => Linking.openSettings(),
     photoFiles,
     pushGateway: new WebSocketPushGateway({
       apiBaseUrl,
