@@ -6,12 +6,13 @@ import App from './App';
 import { name as appName } from './app.json';
 import { parseApiBaseUrl } from './src/services/native/apiBaseUrl';
 import { createNativeServices } from './src/services/native/nativeServices';
+import { createAppRuntime } from './src/sync/appRuntime';
 
 const apiBaseUrl = parseApiBaseUrl(API_BASE_URL, { isRelease: !__DEV__ });
-const services = createNativeServices(apiBaseUrl);
+const runtime = createAppRuntime(createNativeServices(apiBaseUrl), apiBaseUrl);
 
 function NativeApp() {
-  return <App services={services} apiBaseUrl={apiBaseUrl} />;
+  return <App runtime={runtime} />;
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);

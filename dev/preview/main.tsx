@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
+import { createAppRuntime } from '../../src/sync/appRuntime';
 import { createBrowserServices } from './browserServices';
 
 const MAX_PHONE_WIDTH = 600;
@@ -15,7 +16,7 @@ function createPage(): ReactElement {
   }
   const apiBaseUrl = `${location.origin}/api`;
   const services = createBrowserServices(apiBaseUrl, new URLSearchParams(location.search));
-  return <App services={services} apiBaseUrl={apiBaseUrl} />;
+  return <App runtime={createAppRuntime(services, apiBaseUrl)} />;
 }
 
 createRoot(document.getElementById('root')!).render(createPage());
