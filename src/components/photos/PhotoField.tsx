@@ -1,7 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../domain/errorMessages';
 import type { Job } from '../../domain/jobs';
 import { useJobPhotos, usePhotoActions } from '../../hooks';
 import { theme } from '../../theme';
@@ -43,8 +42,8 @@ export function PhotoField({
       if (result === 'denied') {
         await showCameraDeniedDialog();
       }
-    } catch (error) {
-      showToast(`Photo not saved. ${getErrorMessage(error)}`, 'error');
+    } catch {
+      showToast('Photo not saved. Check this phone’s free storage and try again.', 'error');
     }
   }
 
