@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
 	"crypto/rand"
 	"fmt"
 	"io/fs"
@@ -20,9 +19,10 @@ const (
 	noncePlaceholder = "__CSP_NONCE__"
 
 	// The nonce admits the style elements that Mantine generates. Photos are fetched with the access
-	// token and shown as blobs.
+	// token and shown as blobs. The XLSX reader unzips in workers that it creates from blobs.
 	officePolicyFormat = "default-src 'none'; script-src 'self'; style-src 'self' 'nonce-%s'; font-src 'self'; " +
-		"img-src 'self' blob: data:; connect-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
+		"img-src 'self' blob: data:; connect-src 'self'; worker-src 'self' blob:; " +
+		"base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
 )
 
 // registerOfficeRoutes serves the office app's build in WEB_DIRECTORY, when that variable is set.
@@ -61,5 +61,7 @@ func serveOfficeIndex(c *gin.Context, files fs.FS) {
 	nonce := rand.Text()
 	c.Header("Content-Security-Policy", fmt.Sprintf(officePolicyFormat, nonce))
 	c.Header("Referrer-Policy", "same-origin")
-	c.Data(http.StatusOK, "text/html; charset=utf-8", bytes.ReplaceAll(document, []byte(noncePlaceholder), []byte(nonce)))
+	c.Header("Content-Type", "text/html; charset=utf-8")
+	// c.Data sets Content-Length, with which the gzip middleware labels a short body as compressed.
+	c.String(http.StatusOK, "%s", strings.ReplaceAll(string(document), noncePlaceholder, nonce))
 }
