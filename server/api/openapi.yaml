@@ -816,7 +816,11 @@ paths:
       description: |
         The client sends PushClientMessage and receives PushServerMessage. Its first message is
         `authenticate`, which the server answers with `ready`. The server closes with code 4401 for an
-        invalid access token and 4403 for an inactive account. The client sends `ping` every 25 seconds.
+        invalid access token and 4403 for an inactive account, also when either occurs later. The client sends
+        `ping` every 25 seconds; the server closes a socket that is silent for 70.
+
+        A phone sends `register` on every connection, and then receives its unacknowledged notifications.
+        A socket that has not registered receives only `sync_required`, and cannot acknowledge.
       security: []
       x-minimum-role: anonymous
       responses:
@@ -1432,6 +1436,7 @@ components:
         - job_not_billable
         - customer_required
         - damage_decision_required
+        - setting_locked
         - customer_name_taken
         - unit_number_taken
         - part_number_taken
@@ -1927,6 +1932,7 @@ components:
         - paymentTermsDays
         - firstInvoiceNumber
         - isMailConfigured
+        - hasReceivables
         - companyDate
       properties:
         name:
@@ -1955,6 +1961,9 @@ components:
           type: integer
         isMailConfigured:
           type: boolean
+        hasReceivables:
+          type: boolean
+          description: An invoice or a payment exists. That locks `currency` and `firstInvoiceNumber`.
         companyDate:
           $ref: "#/components/schemas/Date"
     CompanySettingsPatch:

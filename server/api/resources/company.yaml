@@ -27,6 +27,8 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
+    ErrorCode:
+      enum: [setting_locked]
     Company:
       type: object
       required: [id, name, timeZone, version]
@@ -50,6 +52,7 @@ components:
           paymentTermsDays,
           firstInvoiceNumber,
           isMailConfigured,
+          hasReceivables,
           companyDate,
         ]
       properties:
@@ -70,6 +73,11 @@ components:
         paymentTermsDays: { type: integer }
         firstInvoiceNumber: { type: integer }
         isMailConfigured: { type: boolean }
+        hasReceivables:
+          {
+            type: boolean,
+            description: An invoice or a payment exists. That locks `currency` and `firstInvoiceNumber`.,
+          }
         companyDate: { $ref: '#/components/schemas/Date' }
     CompanySettingsPatch:
       type: object

@@ -1,13 +1,12 @@
 package main
 
 import (
-	"bufio"
 	"context"
 	"errors"
 	"flag"
 	"fmt"
+	"io"
 	"net/mail"
-	"os"
 	"strings"
 
 	"wrenchline/server/internal/accounts"
@@ -15,7 +14,7 @@ import (
 	"wrenchline/server/internal/database"
 )
 
-func createCompany(ctx context.Context, args []string, environment map[string]string) error {
+func createCompany(ctx context.Context, args []string, environment map[string]string, input io.Reader, output io.Writer) error {
 	flags := flag.NewFlagSet("create-company", flag.ExitOnError)
 	name := flags.String("name", "", "company name")
 	timeZone := flags.String("time-zone", "", "IANA time zone, such as America/Chicago")
@@ -33,11 +32,7 @@ func createCompany(ctx context.Context, args []string, environment map[string]st
 	}
 
 	return runWithDatabase(ctx, environment, func(db *database.DB, databaseConfig config.Database) error {
-		stdin := bufio.NewScanner(os.Stdin)
-		if !stdin.Scan() {
-			return errors.New("stdin must hold the administrator's password")
-		}
-		passwordHash, err := accounts.HashPassword(stdin.Text(), databaseConfig.BcryptCost)
+		passwordHash, err := readPasswordHash(input, databaseConfig)
 		if err != nil {
 			return err
 		}
@@ -49,7 +44,7 @@ func createCompany(ctx context.Context, args []string, environment map[string]st
 		if err != nil {
 			return err
 		}
-		fmt.Printf("Created company %s with administrator %s.\n", admin.CompanyID, address.Address)
-		return nil
+		_, err = fmt.Fprintf(output, "Created company %s with administrator %s.\n", admin.CompanyID, address.Address)
+		return err
 	})
 }

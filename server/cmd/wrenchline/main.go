@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"os/signal"
 	"strings"
@@ -18,11 +19,11 @@ import (
 	"wrenchline/server/internal/database"
 )
 
-var errUsage = errors.New("usage: wrenchline serve | migrate | create-company | reset-sync-epoch")
+var errUsage = errors.New("usage: wrenchline serve | migrate | create-company | set-password | reset-sync-epoch")
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()))
+	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdin, os.Stdout)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "wrenchline:", strings.Join(strings.Fields(err.Error()), " "))
@@ -30,25 +31,28 @@ func main() {
 	}
 }
 
-func runCommand(ctx context.Context, args []string, environment map[string]string) error {
+func runCommand(ctx context.Context, args []string, environment map[string]string, input io.Reader, output io.Writer) error {
 	if len(args) == 0 {
 		return errUsage
 	}
 	switch args[0] {
 	case "serve":
-		return runServer(ctx, environment)
+		return runServer(ctx, environment, output)
 	case "migrate":
 		return runWithDatabase(ctx, environment, func(db *database.DB, _ config.Database) error {
 			return database.ApplyMigrations(db)
 		})
 	case "create-company":
-		return createCompany(ctx, args[1:], environment)
+		return createCompany(ctx, args[1:], environment, input, output)
+	case "set-password":
+		return setPassword(ctx, args[1:], environment, input)
 	case "reset-sync-epoch":
 		return runWithDatabase(ctx, environment, func(db *database.DB, _ config.Database) error {
 			companyCount, err := changefeed.ResetSyncEpoch(ctx, db)
-			if err == nil {
-				fmt.Printf("Reset the sync epoch of %d companies.\n", companyCount)
+			if err != nil {
+				return err
 			}
+			_, err = fmt.Fprintf(output, "Reset the sync epoch of %d companies.\n", companyCount)
 			return err
 		})
 	default:

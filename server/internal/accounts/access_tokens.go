@@ -28,10 +28,19 @@ type accessClaims struct {
 
 // AuthenticateToken verifies accessToken and reads the user's current role and active state.
 func (a *Authenticator) AuthenticateToken(ctx context.Context, accessToken string) (database.Actor, error) {
+	return a.resolveActor(ctx, accessToken, jwt.WithExpirationRequired(), jwt.WithIssuer(accessTokenIssuer), jwt.WithTimeFunc(a.DB.Now))
+}
+
+// RecheckToken repeats AuthenticateToken for a token that passed it earlier. It ignores expiry,
+// because a socket outlives the token that opened it.
+func (a *Authenticator) RecheckToken(ctx context.Context, accessToken string) (database.Actor, error) {
+	return a.resolveActor(ctx, accessToken, jwt.WithoutClaimsValidation())
+}
+
+func (a *Authenticator) resolveActor(ctx context.Context, accessToken string, claimOptions ...jwt.ParserOption) (database.Actor, error) {
 	var claims accessClaims
 	_, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return a.Secret, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(),
-		jwt.WithIssuer(accessTokenIssuer), jwt.WithTimeFunc(a.DB.Now))
+		append(claimOptions, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))...)
 	if err != nil || claims.IssuedAt == nil {
 		return database.Actor{}, apperror.New(openapi.ErrorCodeUnauthorized, "access token is missing, invalid or expired")
 	}

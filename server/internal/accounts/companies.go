@@ -47,25 +47,18 @@ func LoadCompany(ctx context.Context, q database.Querier, companyID uuid.UUID) (
 }
 
 // LoadCompanySettings returns a company's settings, except IsMailConfigured, which is the server's.
-func LoadCompanySettings(ctx context.Context, db *database.DB, companyID uuid.UUID) (openapi.CompanySettings, error) {
-	return database.QueryRecord[openapi.CompanySettings](ctx, db, `
+func LoadCompanySettings(ctx context.Context, q database.Querier, companyID uuid.UUID, now time.Time) (openapi.CompanySettings, error) {
+	return database.QueryRecord[openapi.CompanySettings](ctx, q, `
 		SELECT name, address, time_zone, currency, labor_rate_cents, tax_rate_percent, is_labor_taxable, are_parts_taxable,
-			payment_terms_days, first_invoice_number, ($2::timestamptz AT TIME ZONE time_zone)::date::text AS company_date
-		FROM companies WHERE id = $1`, companyID, db.Now())
+			payment_terms_days, first_invoice_number, ($2::timestamptz AT TIME ZONE time_zone)::date::text AS company_date,
+			EXISTS (SELECT FROM receivable_entries WHERE company_id = $1) AS has_receivables
+		FROM companies WHERE id = $1`, companyID, now)
 }
 
 // UpdateCompanySettings applies the fields present in patch.
 func UpdateCompanySettings(ctx context.Context, tx *database.CompanyTx, patch openapi.CompanySettingsPatch) error {
-	if patch.TimeZone != nil {
-		if err := validateTimeZone(ctx, tx, *patch.TimeZone); err != nil {
-			return err
-		}
-	}
-	if patch.Currency != nil {
-		if digitCount, _ := currency.GetDigits(*patch.Currency); digitCount != 2 {
-			return apperror.NewField(openapi.ErrorCodeFieldInvalid, "currency",
-				"currency %q is not an ISO 4217 code with two decimal places", *patch.Currency)
-		}
+	if err := validateSettings(ctx, tx, patch); err != nil {
+		return err
 	}
 	_, err := tx.Exec(ctx, `
 		UPDATE companies SET version = $2, name = coalesce(trim($3), name), address = coalesce(trim($4), address),
@@ -80,6 +73,35 @@ func UpdateCompanySettings(ctx context.Context, tx *database.CompanyTx, patch op
 		return fmt.Errorf("update settings of company %s: %w", tx.CompanyID, err)
 	}
 	return nil
+}
+
+func validateSettings(ctx context.Context, tx *database.CompanyTx, patch openapi.CompanySettingsPatch) error {
+	if patch.TimeZone != nil {
+		if err := validateTimeZone(ctx, tx, *patch.TimeZone); err != nil {
+			return err
+		}
+	}
+	if patch.Currency != nil {
+		if digitCount, _ := currency.GetDigits(*patch.Currency); digitCount != 2 {
+			return apperror.NewField(openapi.ErrorCodeFieldInvalid, "currency",
+				"currency %q is not an ISO 4217 code with two decimal places", *patch.Currency)
+		}
+	}
+	current, err := LoadCompanySettings(ctx, tx, tx.CompanyID, tx.Now)
+	switch {
+	case err != nil || !current.HasReceivables:
+		return err
+	case openapi.GetValueOr(patch.Currency, current.Currency) != current.Currency:
+		return newSettingLockedError("currency")
+	case openapi.GetValueOr(patch.FirstInvoiceNumber, current.FirstInvoiceNumber) != current.FirstInvoiceNumber:
+		return newSettingLockedError("firstInvoiceNumber")
+	default:
+		return nil
+	}
+}
+
+func newSettingLockedError(field string) error {
+	return apperror.NewField(openapi.ErrorCodeSettingLocked, field, "%s cannot change once an invoice or a payment exists", field)
 }
 
 // validateTimeZone asks both Go and PostgreSQL, because each has its own copy of the time zone database.

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"os"
+	"sync"
 	"testing"
 	"time"
 
@@ -26,8 +27,9 @@ type Server struct {
 	DB    *database.DB
 	Clock *Clock
 
-	t          testing.TB
-	httpClient *http.Client
+	t             testing.TB
+	httpClient    *http.Client
+	listenerStart sync.Once
 }
 
 // StartServer starts a server on a new database, with its clock at 2026-03-02T15:00:00Z.
@@ -49,7 +51,13 @@ func StartServer(t testing.TB) *Server {
 // StartReplica starts a second process with the same configuration, database and clock.
 func (s *Server) StartReplica() *Server {
 	s.t.Helper()
-	return startProcess(s.t, s.Clock, s.API.Config)
+	return s.StartProcess(s.API.Config)
+}
+
+// StartProcess starts a second process with serverConfig and the same clock.
+func (s *Server) StartProcess(serverConfig config.Server) *Server {
+	s.t.Helper()
+	return startProcess(s.t, s.Clock, serverConfig)
 }
 
 func startProcess(t testing.TB, clock *Clock, serverConfig config.Server) *Server {
@@ -61,6 +69,7 @@ func startProcess(t testing.TB, clock *Clock, serverConfig config.Server) *Serve
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))
 	app, err := application.New(serverConfig, db, logger)
 	require.NoError(t, err)
+	t.Cleanup(app.API.Hub.Close)
 	httpServer := httptest.NewServer(app.Handler)
 	t.Cleanup(httpServer.Close)
 	return &Server{Application: app, URL: httpServer.URL, DB: db, Clock: clock, t: t, httpClient: httpServer.Client()}

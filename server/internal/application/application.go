@@ -11,12 +11,15 @@ import (
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/httpapi"
 	"wrenchline/server/internal/outbox"
+	"wrenchline/server/internal/photos"
+	"wrenchline/server/internal/push"
 )
 
 // Application is the parts of one server process.
 type Application struct {
-	API     *httpapi.Server
-	Handler http.Handler
+	API            *httpapi.Server
+	Handler        http.Handler
+	MetricsHandler http.Handler
 }
 
 // New connects the parts of a server process to db.
@@ -25,18 +28,26 @@ func New(serverConfig config.Server, db *database.DB, logger *slog.Logger) (*App
 	if err != nil {
 		return nil, err
 	}
+	photoStore, err := photos.NewStore(serverConfig)
+	if err != nil {
+		return nil, err
+	}
+	authenticator := &accounts.Authenticator{DB: db, Secret: []byte(serverConfig.JWTSecret), BcryptCost: serverConfig.BcryptCost}
 	api := &httpapi.Server{
-		Config:        serverConfig,
-		Logger:        logger,
-		DB:            db,
-		Contract:      apiContract,
-		Authenticator: &accounts.Authenticator{DB: db, Secret: []byte(serverConfig.JWTSecret), BcryptCost: serverConfig.BcryptCost},
-		AccountMailer: accounts.Mailer{PublicURL: serverConfig.PublicURL, IsEnabled: serverConfig.SMTP.IsConfigured()},
-		Outbox:        outbox.NewProcessor(db, apiContract),
+		Config:           serverConfig,
+		Logger:           logger,
+		DB:               db,
+		Contract:         apiContract,
+		Authenticator:    authenticator,
+		AccountMailer:    accounts.Mailer{PublicURL: serverConfig.PublicURL, IsEnabled: serverConfig.SMTP.IsConfigured()},
+		Outbox:           outbox.NewProcessor(db, apiContract),
+		Hub:              push.NewHub(db, authenticator, logger),
+		Photos:           photoStore,
+		RequestDurations: newRequestHistogram(),
 	}
 	handler, err := httpapi.NewRouter(api)
 	if err != nil {
 		return nil, err
 	}
-	return &Application{API: api, Handler: handler}, nil
+	return &Application{API: api, Handler: handler, MetricsHandler: newMetricsHandler(api)}, nil
 }

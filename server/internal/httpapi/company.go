@@ -31,7 +31,7 @@ func (s *Server) UpdateCompanySettings(
 }
 
 func (s *Server) loadCompanySettings(ctx context.Context) (openapi.CompanySettings, error) {
-	settings, err := accounts.LoadCompanySettings(ctx, s.DB, getActor(ctx).CompanyID)
+	settings, err := accounts.LoadCompanySettings(ctx, s.DB, getActor(ctx).CompanyID, s.DB.Now())
 	settings.IsMailConfigured = s.Config.SMTP.IsConfigured()
 	return settings, err
 }

@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -32,6 +33,18 @@ func (s *Server) logRequest(c *gin.Context) {
 		attributes = append(attributes, slog.String("error", err.Error()))
 	}
 	s.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+}
+
+// measureRequest gives unmatched requests one label, because the client chooses their method and path.
+func (s *Server) measureRequest(c *gin.Context) {
+	startTime := time.Now()
+	c.Next()
+
+	route := "unmatched"
+	if c.FullPath() != "" {
+		route = c.Request.Method + " " + c.FullPath()
+	}
+	s.RequestDurations.WithLabelValues(route, strconv.Itoa(c.Writer.Status())).Observe(time.Since(startTime).Seconds())
 }
 
 // recoverPanic replaces gin.Recovery, which logs request headers.

@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"wrenchline/server/internal/accounts"
 	"wrenchline/server/internal/apperror"
@@ -16,6 +17,8 @@ import (
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
 	"wrenchline/server/internal/outbox"
+	"wrenchline/server/internal/photos"
+	"wrenchline/server/internal/push"
 )
 
 const minCompressedBytes = 4096
@@ -23,13 +26,16 @@ const minCompressedBytes = 4096
 // Server implements the generated server interface.
 type Server struct {
 	openapi.StrictServerInterface
-	Config        config.Server
-	Logger        *slog.Logger
-	DB            *database.DB
-	Contract      *contract.Contract
-	Authenticator *accounts.Authenticator
-	AccountMailer accounts.Mailer
-	Outbox        *outbox.Processor
+	Config           config.Server
+	Logger           *slog.Logger
+	DB               *database.DB
+	Contract         *contract.Contract
+	Authenticator    *accounts.Authenticator
+	AccountMailer    accounts.Mailer
+	Outbox           *outbox.Processor
+	Hub              *push.Hub
+	Photos           *photos.Store
+	RequestDurations *prometheus.HistogramVec
 }
 
 func init() {
@@ -45,7 +51,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 	}
 	compressResponse := gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes),
 		gzip.WithExcludedPaths([]string{"/photos", "/push"}))
-	router.Use(server.logRequest, compressResponse, recoverPanic, setSecurityHeaders)
+	router.Use(server.logRequest, server.measureRequest, compressResponse, recoverPanic, setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, apperror.New(openapi.ErrorCodeNotFound, "no route matches the method and path"))
 	})

@@ -5,6 +5,7 @@ import (
 
 	"wrenchline/server/internal/accounts"
 	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/jobs"
 	"wrenchline/server/internal/openapi"
 )
 
@@ -33,6 +34,11 @@ func (s *Server) CreateUser(ctx context.Context, request openapi.CreateUserReque
 func (s *Server) UpdateUser(ctx context.Context, request openapi.UpdateUserRequestObject) (openapi.UpdateUserResponseObject, error) {
 	actor := getActor(ctx)
 	err := database.RunCompanyTx(ctx, s.DB, actor, func(tx *database.CompanyTx) error {
+		if isDisabling := !openapi.GetValueOr(request.Body.Active, true); isDisabling {
+			if err := jobs.StopUserTimer(ctx, tx, request.ID); err != nil {
+				return err
+			}
+		}
 		return accounts.UpdateUser(ctx, tx, request.ID, *request.Body)
 	})
 	if err != nil {
@@ -77,6 +83,9 @@ func (s *Server) DeletePersonalData(
 	request openapi.DeletePersonalDataRequestObject,
 ) (openapi.DeletePersonalDataResponseObject, error) {
 	return openapi.DeletePersonalData204Response{}, database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) error {
+		if err := jobs.StopUserTimer(ctx, tx, request.ID); err != nil {
+			return err
+		}
 		return accounts.DeletePersonalData(ctx, tx, s.AccountMailer, request.ID)
 	})
 }
