@@ -16,7 +16,7 @@ const colors = {
   warningTint: '#FFEFD2',
   danger: '#B3261E',
   dangerTint: '#FDE7E5',
-  transparent: 'transparent',
+  logoAccent: '#FFC247',
 } as const;
 
 const fonts = { regular: 'Lato-Regular', bold: 'Lato-Bold', black: 'Lato-Black' } as const;
@@ -57,6 +57,7 @@ export const theme = {
     floatingButton: 58,
     multilineInput: 88,
     dialogWidth: 400,
+    logo: 72,
     iconSmall: 16,
     icon: 22,
     iconLarge: 32,

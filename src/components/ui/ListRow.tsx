@@ -9,27 +9,24 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  onPress: () => void;
   icon?: LucideIcon;
   description?: string;
   value?: string;
   valueColor?: ColorName;
+  /** Without it the row is plain text. */
+  onPress?: () => void;
 }
 
 export function ListRow({
   label,
-  onPress,
   icon,
   description,
   value,
   valueColor = 'textSecondary',
+  onPress,
 }: Props): ReactElement {
-  return (
-    <Touchable
-      aria-label={[label, description, value].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+  const content = (
+    <>
       {icon && <Icon icon={icon} color="primary" />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
@@ -44,6 +41,23 @@ export function ListRow({
           {value}
         </AppText>
       )}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
       <Icon icon={ChevronRight} />
     </Touchable>
   );

@@ -1,0 +1,18 @@
+import { memo, type ReactElement } from 'react';
+import type { Job } from '../../../domain/jobs';
+import { JobCard } from '../JobCard';
+import { AssignButton } from './AssignButton';
+import { DeliveryStatus } from './DeliveryStatus';
+
+interface Props {
+  job: Job;
+}
+
+/** An open job on the dispatcher's board. */
+export const DispatchJobCard = memo(function DispatchJobCard({ job }: Props): ReactElement {
+  if (job.assigneeId === null) {
+    return <JobCard job={job} footer={<AssignButton job={job} />} />;
+  }
+  const isUnderWay = job.startedAt !== null && job.deliveredAt !== null;
+  return <JobCard job={job} footer={!isUnderWay && <DeliveryStatus job={job} />} />;
+});

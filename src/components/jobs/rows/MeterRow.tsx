@@ -1,0 +1,31 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactElement } from 'react';
+import { formatHours } from '../../../domain/numbers';
+import { useSyncMarker } from '../../../hooks';
+import { useOpenModal } from '../../ui';
+import { MeterReadingSheet } from '../MeterReadingSheet';
+import type { JobRowProps } from './JobRowProps';
+import { SummaryRow } from './SummaryRow';
+
+export function MeterRow({ job, isReadOnly }: JobRowProps): ReactElement {
+  const openModal = useOpenModal();
+  const syncMarker = useSyncMarker(job.id, 'recordReading');
+  const [latestReading] = job.readings
+    .filter(reading => !reading.isVoided)
+    .sort((first, second) => Date.parse(second.takenAt) - Date.parse(first.takenAt));
+  const emptyValue = isReadOnly ? 'None' : 'Add';
+
+  function openSheet(): void {
+    openModal(<MeterReadingSheet machineId={job.machineId} sourceJobId={job.id} />);
+  }
+
+  return (
+    <SummaryRow
+      icon={Gauge}
+      label="Meter reading"
+      value={latestReading ? formatHours(latestReading.hours) : emptyValue}
+      syncMarker={syncMarker}
+      onPress={isReadOnly ? undefined : openSheet}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { ActionBar } from '../ActionBar';
+import { BackHeader } from '../BackHeader';
+import { Button } from '../Button';
+import { useDialogs } from '../modals/useDialogs';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScrollBody';
+import { useRunAction } from '../useRunAction';
+
+interface Props<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  title: string;
+  submitLabel: string;
+  successMessage: string;
+  /** The screen closes when this resolves, and keeps its values when this rejects. */
+  onSubmit: (values: Values) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** Asks before Back, the back gesture or Android Back discards unsaved changes. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  title,
+  submitLabel,
+  successMessage,
+  onSubmit,
+  children,
+}: Props<Values>): ReactElement {
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const { confirmDiscard } = useDialogs();
+  const runAction = useRunAction();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const submitForm = form.handleSubmit(async values => {
+    // The button stays on screen during the exit transition, where a second tap would save again.
+    if (isSavedRef.current) {
+      return;
+    }
+    isSavedRef.current = await runAction(() => onSubmit(values), successMessage);
+    if (isSavedRef.current) {
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <Screen>
+      <BackHeader title={title} />
+      <ScrollBody>{children}</ScrollBody>
+      <ActionBar>
+        <Button label={submitLabel} onPress={submitForm} />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { CatalogPart } from '../api/schema';
+
+/** Returns the active parts whose name or part number contains every word of `text`. */
+export function searchCatalog(parts: CatalogPart[], text: string): CatalogPart[] {
+  const words = text.trim().toLowerCase().split(/\s+/);
+  return parts.filter(part => {
+    const searchText = `${part.name} ${part.partNumber}`.toLowerCase();
+    return !part.isArchived && words.every(word => searchText.includes(word));
+  });
+}
+
+/** A barcode match takes precedence over a part number match. */
+export function findPartByCode(parts: CatalogPart[], code: string): CatalogPart | undefined {
+  const key = code.trim().toLowerCase();
+  if (key === '') {
+    return undefined;
+  }
+  const activeParts = parts.filter(part => !part.isArchived);
+  return (
+    activeParts.find(part => part.barcode.toLowerCase() === key) ??
+    activeParts.find(part => part.partNumber.toLowerCase() === key)
+  );
+}

@@ -1,0 +1,4 @@
+export type EquipmentRoutes = {
+  MachineDetail: { machineId: string };
+  MachineForm: { unitNumber?: string };
+};

@@ -1,0 +1,55 @@
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { JobLoader, PARTS_TITLES } from '../../components/jobs';
+import {
+  ActionBar,
+  BackHeader,
+  Button,
+  EmptyState,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  useOpenModal,
+} from '../../components/ui';
+import { AddPartSheet } from './components/AddPartSheet';
+import { PartUsageRow } from './components/PartUsageRow';
+import type { JobScreenProps } from './routes';
+
+export function JobPartsScreen({ route }: JobScreenProps<'JobParts'>): ReactElement {
+  const openModal = useOpenModal();
+
+  return (
+    <JobLoader jobId={route.params.jobId}>
+      {({ job, isReadOnly }) => (
+        <Screen>
+          <BackHeader title={PARTS_TITLES[job.type]} />
+          <ScrollBody>
+            {job.parts.length === 0 ? (
+              <EmptyState
+                icon={Package}
+                title="No parts used"
+                message="Parts and fluids added to this job are listed here."
+              />
+            ) : (
+              <RowGroup>
+                {job.parts.map(part => (
+                  <PartUsageRow key={part.id} part={part} isReadOnly={isReadOnly} />
+                ))}
+              </RowGroup>
+            )}
+          </ScrollBody>
+          {!isReadOnly && (
+            <ActionBar>
+              <Button
+                label="Add part"
+                icon={Plus}
+                onPress={() => openModal(<AddPartSheet jobId={job.id} />)}
+              />
+            </ActionBar>
+          )}
+        </Screen>
+      )}
+    </JobLoader>
+  );
+}

@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PartUsage } from '../../../api/schema';
+import { SyncMarker } from '../../../components/sync';
+import { AppText, IconButton, useDialogs, useRunAction } from '../../../components/ui';
+import { formatDecimal } from '../../../domain/numbers';
+import { useSaveOperation } from '../../../hooks';
+import { theme } from '../../../theme';
+
+interface Props {
+  part: PartUsage;
+  isReadOnly: boolean;
+}
+
+export function PartUsageRow({ part, isReadOnly }: Props): ReactElement {
+  const saveOperation = useSaveOperation();
+  const runAction = useRunAction();
+  const { confirmAction } = useDialogs();
+  const quantity = `${formatDecimal(part.quantity)} ${part.unit}`;
+
+  async function removePart(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Remove this part?',
+      message: `${part.name}, ${quantity}`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runAction(
+        () => saveOperation('removePart', { jobId: part.jobId, partId: part.id }),
+        'Part removed',
+      );
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{part.name}</AppText>
+        <AppText color="textSecondary">
+          {[quantity, part.partNumber, part.isFluid && 'Fluid'].filter(Boolean).join(' · ')}
+        </AppText>
+        <SyncMarker recordId={part.id} />
+      </View>
+      {!isReadOnly && (
+        <IconButton
+          icon={Trash}
+          label={`Remove ${part.name}`}
+          color="danger"
+          onPress={removePart}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.spacing.md },
+  text: { flex: 1, gap: theme.spacing.xs },
+});

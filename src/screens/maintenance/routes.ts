@@ -1,0 +1,3 @@
+export type MaintenanceRoutes = {
+  PmDetail: { jobId: string };
+};

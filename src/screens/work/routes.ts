@@ -1,0 +1,3 @@
+export type WorkRoutes = {
+  RecentWork: undefined;
+};

@@ -1,0 +1,4 @@
+/** `noun` is singular and takes a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
