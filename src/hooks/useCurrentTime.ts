@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServerClock } from '.';
+import { useServerClock } from './time';
 
 /** Returns server time in Unix milliseconds, and re-renders the caller every `intervalMs`. */
 export function useCurrentTime(intervalMs: number): number {

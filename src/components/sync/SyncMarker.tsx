@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
-import type { OperationName } from '../../api/outbox';
+import type { PhoneOperationName } from '../../domain/applyOperation';
 import { useSyncMarker } from '../../hooks';
 import { IconLabel } from '../ui';
 
 interface Props {
   recordId: string;
-  operationName?: OperationName;
+  operationName?: PhoneOperationName;
   pendingLabel?: string;
 }
 

@@ -1,11 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Banner } from '../../../components/ui';
-import { useNotificationPermission } from '../../../hooks';
+import { useNotificationPermission, useServices } from '../../../hooks';
 
 export function NotificationBanner(): ReactElement | null {
   const permission = useNotificationPermission();
+  const { openSystemSettings } = useServices();
 
   if (permission !== 'denied') {
     return null;
@@ -16,7 +16,7 @@ export function NotificationBanner(): ReactElement | null {
       icon={BellOff}
       title="Notifications are off"
       message="New work still appears here, but your phone won’t alert you."
-      action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+      action={{ label: 'Open Settings', onPress: openSystemSettings }}
     />
   );
 }
