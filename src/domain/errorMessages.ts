@@ -5,6 +5,7 @@ import { StorageError } from './storageError';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
+// The office app words the codes that only it can receive.
 const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   // Any request
   invalid_request: 'Some of this entry could not be read. Check it and try again.',
@@ -43,6 +44,8 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   invalid_transition: 'The job’s current status does not allow this.',
   assignee_inactive: 'That technician’s account is not active.',
   labor_range_invalid: 'Check the start and end times.',
+  job_invoiced: 'This job has been invoiced and can no longer be changed.',
+  damage_photo_permanent: 'Damage photos are evidence and cannot be removed.',
   photo_invalid: 'This photo could not be read.',
   photo_too_large: 'This photo is too large to upload.',
 
@@ -51,6 +54,13 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   machine_retired: 'This machine is retired.',
   interval_required: 'Enter an interval in hours, days or both.',
   checklist_incomplete: 'Answer every checklist item first.',
+  template_in_use: 'A PM schedule still uses this checklist.',
+  schedule_exists: 'This machine already has a schedule for this checklist.',
+  schedule_archived: 'This schedule has been archived.',
+  schedule_limit_reached: 'This machine cannot have any more schedules.',
+  included_schedule_invalid:
+    'A schedule can include only this machine’s other schedules, and two cannot include each other.',
+  last_done_in_future: 'The last service cannot be in the future.',
   service_already_open: 'This service already has an open PM job.',
 };
 

@@ -44,23 +44,21 @@ export function getCompletionError(
   return laborEntries.some(entry => entry.endAt === null) ? 'timer_running' : null;
 }
 
+/** A job started on this phone has no checklist until the server has answered. */
 export function isChecklistComplete(pmJob: PmJob): boolean {
-  return pmJob.checklist.every(item => item.result !== null);
+  return pmJob.checklist.length > 0 && pmJob.checklist.every(item => item.result !== null);
 }
 
 export function formatJobReference(job: Job): string {
   if (job.type === 'pm') {
     return job.name;
   }
-  return job.number === PENDING_CALL_NUMBER ? 'Number pending' : `#${job.number}`;
+  return job.number === PENDING_CALL_NUMBER ? 'Number pending' : `Call ${job.number}`;
 }
 
 /** Names a job at the start of a sentence. */
 export function formatJobTitle(job: Job): string {
-  if (job.type === 'pm') {
-    return job.name;
-  }
-  return job.number === PENDING_CALL_NUMBER
+  return job.type === 'call' && job.number === PENDING_CALL_NUMBER
     ? `Call for ${job.customerName}`
-    : `Call #${job.number}`;
+    : formatJobReference(job);
 }

@@ -4,6 +4,7 @@ import type { PhoneOperationName } from '../domain/applyOperation';
 import type { Notice } from '../domain/notices';
 import { noticeDismissed } from '../redux/notices/slice';
 import {
+  listUnsentItems,
   selectSyncMarker,
   selectSyncStatus,
   type SyncMarker,
@@ -27,6 +28,11 @@ export function useSyncStatus(): SyncStatus {
 /** Returns the state of a record's unsent changes, or with `op` only of those operations. */
 export function useSyncMarker(recordId: string, op?: PhoneOperationName): SyncMarker | null {
   return useAppSelector(state => selectSyncMarker(state, recordId, op));
+}
+
+/** Counts a job's unsent operations and photos. */
+export function useUnsyncedCount(jobId: string): number {
+  return useAppSelector(state => listUnsentItems(state, jobId).length);
 }
 
 export function useRefresh(): { isRefreshing: boolean; refreshRecords(): Promise<void> } {

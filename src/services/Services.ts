@@ -21,11 +21,13 @@ export interface Services {
   DatePicker: DatePicker;
   localNotifications: LocalNotifications;
   networkStatus: NetworkStatus;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
   photoFiles: PhotoFiles;
   pushGateway: PushGateway;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
 }
 
-/** The services that need no React. */
-export type DeviceServices = Omit<Services, 'BarcodeScanner' | 'DatePicker'>;
+/** The services that the code below the screens uses. */
+export type DeviceServices = Omit<Services, 'BarcodeScanner' | 'DatePicker' | 'openSystemSettings'>;

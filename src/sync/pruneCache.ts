@@ -5,7 +5,7 @@ import { selectRunningTimer } from '../redux/records/jobSelectors';
 import { selectCurrentUser } from '../redux/records/selectors';
 import { jobsPruned } from '../redux/records/slice';
 import type { RootState } from '../redux/rootReducer';
-import { selectSyncMarker } from '../redux/status/selectors';
+import { listUnsentItems } from '../redux/status/selectors';
 import { HISTORY_KINDS, listOwnOpenJobs } from './machineHistory';
 import { getServerTime, type SessionContext } from './session';
 
@@ -36,7 +36,7 @@ function listExpiredJobIds(state: RootState, time: number): string[] {
 
 function isJobInUse(state: RootState, jobId: string): boolean {
   return (
-    selectSyncMarker(state, jobId) !== null ||
+    listUnsentItems(state, jobId).length > 0 ||
     selectRunningTimer(state)?.job.id === jobId ||
     state.status.displayedJobIds.includes(jobId) ||
     state.notices.items.some(notice => notice.jobId === jobId)

@@ -5,6 +5,7 @@ import { pageReceived } from '../redux/actions';
 import { clockOffsetMeasured } from '../redux/device/slice';
 import { selectUploads } from '../redux/photos/selectors';
 import { uploadsRemoved } from '../redux/photos/slice';
+import { receiveRecords } from './receiveRecords';
 import type { SessionContext } from './session';
 
 /** Fetches pages until the cache has caught up with the server. */
@@ -33,19 +34,17 @@ async function pullNextPage(context: SessionContext): Promise<SyncPage> {
   }
 }
 
-async function pullPage(
-  { client, store, services: { clock } }: SessionContext,
-  cursor: string | null,
-): Promise<SyncPage> {
-  const requestTime = clock.getTime();
+async function pullPage(context: SessionContext, cursor: string | null): Promise<SyncPage> {
+  const { client, store, services } = context;
+  const requestTime = services.clock.getTime();
   const page = await fetchSyncPage(client, cursor);
-  const responseTime = clock.getTime();
+  const responseTime = services.clock.getTime();
 
   // The server read its clock at some moment between the request and the response.
   const serverTime = Date.parse(page.serverTime);
   store.dispatch(
     clockOffsetMeasured({ minimum: serverTime - responseTime, maximum: serverTime - requestTime }),
   );
-  store.dispatch(pageReceived({ page, isFirstPage: cursor === null }));
+  receiveRecords(context, pageReceived({ page, isFirstPage: cursor === null }));
   return page;
 }

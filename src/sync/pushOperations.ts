@@ -5,6 +5,7 @@ import { operationSettled } from '../redux/actions';
 import { selectSendableOperations } from '../redux/outbox/selectors';
 import { operationFailed } from '../redux/outbox/slice';
 import type { RootState } from '../redux/rootReducer';
+import { receiveRecords } from './receiveRecords';
 import type { SessionContext } from './session';
 
 /**
@@ -23,7 +24,7 @@ export async function pushOperations(
   }
 }
 
-function selectNextOperation(state: RootState): PhoneOperation | undefined {
+export function selectNextOperation(state: RootState): PhoneOperation | undefined {
   const operation = selectSendableOperations(state).at(0);
   // A removal that overtook its photo's upload would remove nothing.
   const isAwaitingUpload =
@@ -32,21 +33,21 @@ function selectNextOperation(state: RootState): PhoneOperation | undefined {
   return isAwaitingUpload ? undefined : operation;
 }
 
-async function pushOperation(
-  { client, store }: SessionContext,
-  operation: PhoneOperation,
-): Promise<void> {
+async function pushOperation(context: SessionContext, operation: PhoneOperation): Promise<void> {
   try {
-    const { changes } = await postOperation(client, operation);
-    store.dispatch(operationSettled({ operation, changes, isConflict: false }));
+    const { changes } = await postOperation(context.client, operation);
+    receiveRecords(context, operationSettled({ operation, changes, isConflict: false }));
   } catch (error) {
     const conflict = getOperationConflict(error);
     if (conflict) {
-      store.dispatch(operationSettled({ operation, changes: conflict.changes, isConflict: true }));
+      receiveRecords(
+        context,
+        operationSettled({ operation, changes: conflict.changes, isConflict: true }),
+      );
       return;
     }
     const lastError = getRejectionCode(error);
-    store.dispatch(operationFailed({ id: operation.id, lastError }));
+    context.store.dispatch(operationFailed({ id: operation.id, lastError }));
     if (lastError === null) {
       throw error;
     }

@@ -1,13 +1,12 @@
 import { v4 as createUuid } from 'uuid';
-import type { OperationContent, PhoneOperation } from '../domain/applyOperation';
-import type { RunningTimer } from '../domain/labor';
-import { getSubjectId } from '../domain/operationIds';
+import type { OperationContent } from '../domain/applyOperation';
 import { listItems } from '../domain/records';
 import { operationsQueued } from '../redux/actions';
 import { draftChanged } from '../redux/drafts/slice';
 import { selectRunningTimer } from '../redux/records/jobSelectors';
 import type { RootState } from '../redux/rootReducer';
-import { getServerInstant, type UserSession } from './session';
+import { createOperation, createStopTimer } from './createOperation';
+import type { UserSession } from './session';
 
 /** Resolves once the operation is in storage. After a rejection it is neither shown nor sent. */
 export function saveOperation(session: UserSession, content: OperationContent): Promise<void> {
@@ -67,22 +66,4 @@ async function queueOperations(
     ]),
   );
   session.requestSync();
-}
-
-function createOperation(session: UserSession, content: OperationContent): PhoneOperation {
-  const { device, records } = session.store.getState();
-  return {
-    ...content,
-    id: createUuid(),
-    deviceId: device.deviceId,
-    baseVersion: records.jobs[getSubjectId(content)]?.version ?? 0,
-    performedAt: getServerInstant(session),
-  };
-}
-
-function createStopTimer({ job, entry }: RunningTimer): OperationContent {
-  return {
-    op: 'stopTimer',
-    payload: { jobId: job.id, laborEntryId: entry.id, startAt: entry.startAt },
-  };
 }

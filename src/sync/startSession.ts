@@ -44,6 +44,7 @@ export function startSession(options: Options): UserSession {
     manageBackgroundService(session),
   ];
   session.signal.addEventListener('abort', () => cleanups.forEach(cleanUp => cleanUp()));
+  session.requestSync();
   return session;
 }
 

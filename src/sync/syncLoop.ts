@@ -3,7 +3,7 @@ import { reachabilityChanged } from '../redux/status/slice';
 import { prefetchHistory } from './machineHistory';
 import { pruneCache } from './pruneCache';
 import { pullChanges } from './pullChanges';
-import { pushOperations } from './pushOperations';
+import { pushOperations, selectNextOperation } from './pushOperations';
 import { createRetryLoop } from './retryLoop';
 import type { SessionContext } from './session';
 import { uploadPhotos } from './uploadPhotos';
@@ -31,6 +31,10 @@ export function createSyncLoop(context: SessionContext): () => Promise<void> {
       throw error;
     }
     await refreshCache();
+    // A pull can queue a stopTimer.
+    if (selectNextOperation(store.getState())) {
+      requestRecordSync();
+    }
   }
 
   async function refreshCache(): Promise<void> {

@@ -72,9 +72,9 @@ export const callEffects = {
         : call,
     ),
 
-  resumeCall: ({ jobId }, { records, performedAt }) =>
-    updateCall(records, jobId, call =>
-      call.status === 'on_hold' ? startJob(call, performedAt) : call,
+  resumeCall: ({ jobId }, context) =>
+    updateCall(context.records, jobId, call =>
+      call.status === 'on_hold' ? startJob(call, context) : call,
     ),
 
   cancelJob: ({ jobId, reason }, { records, performedAt }) => ({
@@ -84,8 +84,16 @@ export const callEffects = {
     ...applyMachineDown(records, jobId, false),
   }),
 
-  reopenCall: ({ jobId }, { records }) =>
-    updateCall(records, jobId, call => (isJobOpen(call) ? call : reopenCall(call))),
+  reopenCall: ({ jobId }, { records }) => {
+    const call = records.jobs[jobId];
+    if (call?.type !== 'call' || isJobOpen(call)) {
+      return {};
+    }
+    return {
+      ...(call.isMachineDown && setMachineStatus(records, call.machineId, 'down')),
+      jobs: { [jobId]: reopenCall(call) },
+    };
+  },
 } satisfies Effects;
 
 function getUnstartedStatus(assigneeId: string | null): JobStatus {

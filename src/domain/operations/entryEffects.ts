@@ -5,8 +5,8 @@ import { closeLaborEntry, startJob } from './jobTransitions';
 
 /** Effects of the entries that record work on a job: labor, parts, damage, photos and the signature. */
 export const entryEffects = {
-  startTimer: ({ jobId, laborEntryId }, { records, actor, performedAt }) =>
-    updateJob(records, jobId, job => {
+  startTimer: ({ jobId, laborEntryId }, context) =>
+    updateJob(context.records, jobId, job => {
       if (hasItem(job.laborEntries, laborEntryId)) {
         return job;
       }
@@ -14,16 +14,12 @@ export const entryEffects = {
         id: laborEntryId,
         jobId,
         jobType: job.type,
-        userId: actor.id,
-        startAt: performedAt,
+        userId: context.actor.id,
+        startAt: context.performedAt,
         endAt: null,
         minutes: 0,
       };
-      return {
-        ...startJob(job, performedAt),
-        assigneeId: job.assigneeId ?? actor.id,
-        laborEntries: [...job.laborEntries, entry],
-      };
+      return { ...startJob(job, context), laborEntries: [...job.laborEntries, entry] };
     }),
 
   stopTimer: ({ jobId, laborEntryId }, { records, performedAt }) =>

@@ -29,11 +29,17 @@ export function createJobFields(
   };
 }
 
-export function startJob(job: Job, instant: string): Job {
+/** Puts an open job in progress, and assigns an unassigned one to the actor. */
+export function startJob(job: Job, { actor, performedAt }: OperationContext): Job {
   if (!isJobOpen(job)) {
     return job;
   }
-  return { ...clearHoldReason(job), status: 'in_progress', startedAt: job.startedAt ?? instant };
+  return {
+    ...clearHoldReason(job),
+    status: 'in_progress',
+    startedAt: job.startedAt ?? performedAt,
+    assigneeId: job.assigneeId ?? actor.id,
+  };
 }
 
 export function closeJob(job: Job, status: 'completed' | 'cancelled', instant: string): Job {

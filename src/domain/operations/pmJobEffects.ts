@@ -1,7 +1,7 @@
 import type { ChecklistResult, PmJob, PmSchedule } from '../../api/schema';
-import { isJobOpen } from '../jobs';
+import { isJobOpen, type Job } from '../jobs';
 import { hasItem, indexById, type Records } from '../records';
-import { updatePmJob, type Effects } from './effects';
+import { updatePmJob, type Effects, type OperationContext } from './effects';
 import { closeJob, createJobFields, startJob } from './jobTransitions';
 import { returnMachineToService } from './machineStatus';
 import { calculateDueValues } from './scheduleEffects';
@@ -31,16 +31,16 @@ export const pmJobEffects = {
     return { jobs: indexById([pmJob]) };
   },
 
-  answerChecklistItem: ({ jobId, itemId, result, note }, { records, actor, performedAt }) =>
-    updatePmJob(records, jobId, pmJob => {
+  answerChecklistItem: ({ jobId, itemId, result, note }, context) =>
+    updatePmJob(context.records, jobId, pmJob => {
       const checklist = pmJob.checklist.map(item =>
-        item.id === itemId ? { ...item, result, note, answeredBy: actor.id } : item,
+        item.id === itemId ? { ...item, result, note, answeredBy: context.actor.id } : item,
       );
-      return startJob({ ...pmJob, checklist }, performedAt);
+      return setChecklist(pmJob, checklist, context);
     }),
 
-  addChecklistItem: ({ id, jobId, text }, { records, performedAt }) =>
-    updatePmJob(records, jobId, pmJob => {
+  addChecklistItem: ({ id, jobId, text }, context) =>
+    updatePmJob(context.records, jobId, pmJob => {
       const item: ChecklistResult = {
         id,
         pmJobId: jobId,
@@ -52,7 +52,7 @@ export const pmJobEffects = {
       };
       return hasItem(pmJob.checklist, id)
         ? pmJob
-        : startJob({ ...pmJob, checklist: [...pmJob.checklist, item] }, performedAt);
+        : setChecklist(pmJob, [...pmJob.checklist, item], context);
     }),
 
   completePmJob: ({ jobId, isMeterUnreadable = false }, { records, performedAt }) => {
@@ -71,6 +71,12 @@ export const pmJobEffects = {
     };
   },
 } satisfies Effects;
+
+/** A change by the office does not start a technician's job. */
+function setChecklist(pmJob: PmJob, checklist: ChecklistResult[], context: OperationContext): Job {
+  const isOwnJob = pmJob.assigneeId === null || pmJob.assigneeId === context.actor.id;
+  return isOwnJob ? startJob({ ...pmJob, checklist }, context) : { ...pmJob, checklist };
+}
 
 /** Returns the schedule and every schedule that it includes, directly or indirectly. */
 function listServicedSchedules(records: Records, scheduleId: string): PmSchedule[] {

@@ -16,7 +16,7 @@ const draftsSlice = createSlice({
   reducers: {
     draftChanged(state, action: PayloadAction<{ recordId: string; operation: PhoneOperation }>) {
       const { recordId, operation } = action.payload;
-      // A draft hides the server's text, so the user has seen only the version from its first keystroke.
+      // With the version from its first keystroke, a draft becomes a note if the job has changed since.
       const { baseVersion } = state.operations[recordId] ?? operation;
       state.operations[recordId] = { ...operation, baseVersion };
     },

@@ -1,6 +1,8 @@
 import type { PhoneOperationName } from '../../domain/applyOperation';
 import { listRecordEntries, selectOutboxEntries } from '../outbox/selectors';
+import type { OutboxEntry } from '../outbox/slice';
 import { selectUnsentUploads } from '../photos/selectors';
+import type { PhotoUpload } from '../photos/slice';
 import type { RootState } from '../rootReducer';
 
 export type Connectivity = 'online' | 'offline' | 'unreachable';
@@ -31,12 +33,19 @@ export function selectSyncMarker(
   recordId: string,
   op?: PhoneOperationName,
 ): SyncMarker | null {
-  const uploads = op ? [] : selectUnsentUploads(state).filter(({ jobId }) => jobId === recordId);
-  const unsentItems = [...listRecordEntries(state, recordId, op), ...uploads];
+  const unsentItems = op
+    ? listRecordEntries(state, recordId, op)
+    : listUnsentItems(state, recordId);
   if (unsentItems.length === 0) {
     return null;
   }
   return unsentItems.some(item => item.lastError) ? 'failed' : 'pending';
+}
+
+/** Returns a record's unsent operations and photos. */
+export function listUnsentItems(state: RootState, recordId: string): (OutboxEntry | PhotoUpload)[] {
+  const uploads = selectUnsentUploads(state).filter(({ jobId }) => jobId === recordId);
+  return [...listRecordEntries(state, recordId), ...uploads];
 }
 
 function selectConnectivity({ status }: RootState): Connectivity {
