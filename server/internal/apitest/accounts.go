@@ -48,3 +48,9 @@ func (s *Server) ListQueuedMail() []mail.Message {
 	require.NoError(s.t, err)
 	return messages
 }
+
+// DispatchCall creates a machine and a call for it that is assigned to the shop's technician.
+func (s *Shop) DispatchCall(unitNumber string) openapi.ServiceCall {
+	s.t.Helper()
+	return s.CreateCall(s.CreateMachine(unitNumber).ID, Object{"assigneeId": s.Technician.ID})
+}

@@ -20,6 +20,9 @@ import (
 	"wrenchline/server/internal/database"
 )
 
+// loopbackRelay makes the server queue mail. Nothing sends it unless a test starts the worker.
+var loopbackRelay = config.SMTP{Host: "127.0.0.1", TLSMode: config.TLSModeNone, From: "office@wrenchline.example"}
+
 // Server is one running server process.
 type Server struct {
 	*application.Application
@@ -44,7 +47,7 @@ func StartServer(t testing.TB) *Server {
 		JWTSecret:      rand.Text() + rand.Text(),
 		PublicURL:      "https://wrenchline.example",
 		PhotoDirectory: t.TempDir(),
-		SMTP:           config.SMTP{Host: "127.0.0.1", TLSMode: config.TLSModeNone, From: "office@wrenchline.example"},
+		SMTP:           loopbackRelay,
 	})
 }
 

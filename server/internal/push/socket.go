@@ -1,6 +1,7 @@
 package push
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"sync/atomic"
@@ -77,10 +78,11 @@ func (s *socket) serveConnection(ctx context.Context) {
 	// The account can have been disabled between authenticateClient and addSocket.
 	s.accountSignal.raiseSignal()
 
-	// A reader's error reaches the writer as the cause of ctx; closing the connection ends the reader.
+	// The reader's error stops the writer and becomes the cause of ctx. Closing the connection stops the reader.
 	reader, ctx := errgroup.WithContext(ctx)
 	reader.Go(func() error { return s.readMessages(ctx) })
-	s.closeConnection(s.writeMessages(ctx))
+	err = s.writeMessages(ctx)
+	s.closeConnection(cmp.Or(context.Cause(ctx), err))
 	_ = reader.Wait()
 }
 

@@ -24,7 +24,7 @@ func (s *socket) writeMessages(ctx context.Context) error {
 	for err == nil {
 		select {
 		case <-ctx.Done():
-			err = context.Cause(ctx)
+			err = ctx.Err()
 		case <-s.pingSignal:
 			err = s.writeMessage(openapi.PushServerMessage{Type: openapi.PushServerMessageTypePong})
 		case <-s.accountSignal:

@@ -12,6 +12,7 @@ import (
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/jobs"
 	"wrenchline/server/internal/mail"
+	"wrenchline/server/internal/maintenance"
 	"wrenchline/server/internal/notifications"
 )
 
@@ -22,6 +23,7 @@ const mailScanInterval = 2 * time.Second
 func Start(serverConfig config.Server, db *database.DB, logger *slog.Logger) (stop func(), err error) {
 	entries := []entry{
 		{name: "createReminders", interval: time.Minute, isExclusive: true, scan: jobs.CreateReminders},
+		{name: "createDuePmJobs", interval: time.Hour, isExclusive: true, scan: maintenance.CreateDueJobs},
 		{name: "deleteExpiredRows", interval: time.Hour, isExclusive: true, scan: deleteExpiredRows},
 	}
 	if !serverConfig.SMTP.IsConfigured() {
