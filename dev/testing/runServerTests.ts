@@ -10,9 +10,17 @@ async function runServerTests(args: string[]): Promise<void> {
   requireGo();
   await requireRedis();
   await runQuery('postgres', 'SELECT 1');
+  const extraFlags = process.env.GO_TEST_FLAGS?.split(' ') ?? [];
   const { status } = spawnSync(
     'go',
-    ['-C', 'server', 'test', ...PARALLELISM_FLAGS, ...(args.length > 0 ? args : ['./...'])],
+    [
+      '-C',
+      'server',
+      'test',
+      ...PARALLELISM_FLAGS,
+      ...extraFlags,
+      ...(args.length > 0 ? args : ['./...']),
+    ],
     {
       stdio: 'inherit',
       env: { ...process.env, DATABASE_URL, REDIS_URL },

@@ -59,3 +59,24 @@ func TestResetSyncEpochExpiresCursors(t *testing.T) {
 	require.NoError(t, err)
 	shop.Technician.Get("/sync?since="+cursor).RequireError(http.StatusGone, openapi.ErrorCodeCursorExpired)
 }
+
+func TestRoleChangeExpiresTheCursor(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	cursor := shop.Technician.PullPage().Cursor
+
+	shop.Admin.SendJSON(http.MethodPatch, "/users/"+shop.Technician.ID.String(), apitest.Object{"role": "dispatcher"})
+
+	shop.Technician.Get("/sync?since="+cursor).RequireError(http.StatusGone, openapi.ErrorCodeCursorExpired)
+}
+
+func TestCursorAheadOfARestoredDatabaseIsExpired(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	cursor := shop.Technician.PullPage().Cursor
+
+	_, err := shop.DB.Exec(t.Context(), `UPDATE companies SET revision = revision - 1`)
+
+	require.NoError(t, err)
+	shop.Technician.Get("/sync?since="+cursor).RequireError(http.StatusGone, openapi.ErrorCodeCursorExpired)
+}

@@ -1,3 +1,8 @@
 import type { ErrorMessages } from './describeError';
 
-export const inventoryErrors: ErrorMessages = {};
+export const inventoryErrors: ErrorMessages = {
+  part_number_taken: 'Another part, possibly an archived one, has this part number.',
+  unit_in_use: 'The unit cannot change once stock has been recorded. Add a new part instead.',
+  same_location: 'Choose a different location.',
+  insufficient_stock: 'The source does not hold that many. Receive or count its stock first.',
+};
