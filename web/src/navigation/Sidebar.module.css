@@ -46,6 +46,10 @@
   white-space: nowrap;
 }
 
+.link:first-child {
+  margin-top: 0.5rem;
+}
+
 .link:hover,
 .userButton:hover {
   background: rgb(255 255 255 / 10%);

@@ -1,13 +1,15 @@
+import { ListTodo } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, NavLink } from 'react-router';
 import { Logo } from '../components/ui/Logo';
-import { useCurrentUser } from '../hooks';
+import { useApiQuery, useCurrentUser } from '../hooks';
 import classes from './Sidebar.module.css';
 import { SIDEBAR_SECTIONS } from './sidebarSections';
 import { UserMenu } from './UserMenu';
 
 export function Sidebar(): ReactNode {
   const isAdmin = useCurrentUser().role === 'admin';
+  const { data: setupProgress } = useApiQuery('/setup-progress');
 
   return (
     <nav aria-label="Main" className={classes.sidebar}>
@@ -15,6 +17,12 @@ export function Sidebar(): ReactNode {
         <Logo />
       </Link>
       <div className={classes.sections}>
+        {setupProgress?.hasCalls === false && (
+          <NavLink to="/setup" className={classes.link}>
+            <ListTodo size={17} />
+            Get started
+          </NavLink>
+        )}
         {SIDEBAR_SECTIONS.map(({ title, links }) => (
           <div key={title}>
             <div className={classes.sectionTitle}>{title}</div>

@@ -1,7 +1,8 @@
 import { Box, Group, Paper, Text, Title } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Column } from './columns';
 import { ExportButton } from './ExportButton';
+import { PAGE_SIZE, PageControls } from './PageControls';
 import classes from './Table.module.css';
 import { TableGrid } from './TableGrid';
 
@@ -25,6 +26,10 @@ export function LocalTable<Row>({
   footer,
   getRowPath,
 }: Props<Row>): ReactNode {
+  const [page, setPage] = useState(1);
+  const isPaged = rows.length > PAGE_SIZE;
+  const visibleRows = isPaged ? rows.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE) : rows;
+
   return (
     <Paper component="section" withBorder className={classes.card}>
       <Group px="md" py="xs" mih={52} gap="xs">
@@ -35,12 +40,13 @@ export function LocalTable<Row>({
         {actions}
       </Group>
       {rows.length > 0 ? (
-        <TableGrid name={title} columns={columns} rows={rows} getRowPath={getRowPath} />
+        <TableGrid name={title} columns={columns} rows={visibleRows} getRowPath={getRowPath} />
       ) : (
         <Text c="dimmed" px="md" pb="md">
           {emptyMessage}
         </Text>
       )}
+      {isPaged && <PageControls page={page} totalCount={rows.length} onChange={setPage} />}
       {footer && (
         <Box px="md" py="sm" className={classes.dividedRow}>
           {footer}

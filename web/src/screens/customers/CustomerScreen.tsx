@@ -6,6 +6,8 @@ import { useApiQuery } from '../../hooks';
 import { BillingSection } from './components/BillingSection';
 import { ContactTable } from './components/ContactTable';
 import { CustomerActions } from './components/CustomerActions';
+import { CustomerCallTable } from './components/CustomerCallTable';
+import { CustomerMachineTable } from './components/CustomerMachineTable';
 import { SiteTable } from './components/SiteTable';
 
 export function CustomerScreen(): ReactNode {
@@ -26,6 +28,8 @@ export function CustomerScreen(): ReactNode {
             <ContactTable contacts={customer.contacts} />
             <SiteTable customer={customer} />
           </SimpleGrid>
+          <CustomerCallTable customerId={customer.id} />
+          <CustomerMachineTable customerId={customer.id} />
         </Page>
       )}
     </QueryView>
