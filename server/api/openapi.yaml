@@ -325,15 +325,7 @@ paths:
         - name: status
           in: query
           schema:
-            $ref: "#/components/schemas/JobStatus"
-        - name: isOpen
-          in: query
-          schema:
-            type: boolean
-        - name: isAssigned
-          in: query
-          schema:
-            type: boolean
+            $ref: "#/components/schemas/JobStatusFilter"
         - name: assigneeId
           in: query
           schema:
@@ -2194,6 +2186,19 @@ components:
           $ref: "#/components/schemas/Id"
         isArchived:
           type: boolean
+    JobStatusFilter:
+      description: A status, every open job, or every open job without an assignee.
+      type: string
+      enum:
+        - open
+        - unassigned
+        - new
+        - assigned
+        - due
+        - in_progress
+        - on_hold
+        - completed
+        - cancelled
     JobSort:
       type: string
       enum:
@@ -2332,7 +2337,7 @@ components:
         totalCount:
           type: integer
     JobDetail:
-      description: Has either `call` or `pmJob`.
+      description: Has either `call` or `pmJob`. The `customer` of a PM job is the machine's owner.
       type: object
       required:
         - summary

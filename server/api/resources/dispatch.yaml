@@ -24,9 +24,7 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/Search' }
         - { name: type, in: query, schema: { $ref: '#/components/schemas/JobType' } }
-        - { name: status, in: query, schema: { $ref: '#/components/schemas/JobStatus' } }
-        - { name: isOpen, in: query, schema: { type: boolean } }
-        - { name: isAssigned, in: query, schema: { type: boolean } }
+        - { name: status, in: query, schema: { $ref: '#/components/schemas/JobStatusFilter' } }
         - { name: assigneeId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: customerId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: machineId, in: query, schema: { $ref: '#/components/schemas/Id' } }
@@ -71,6 +69,10 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
+    JobStatusFilter:
+      description: A status, every open job, or every open job without an assignee.
+      type: string
+      enum: [open, unassigned, new, assigned, due, in_progress, on_hold, completed, cancelled]
     JobSort: { type: string, enum: [createdAt, number, unitNumber, customerName, status, closedAt] }
     JobSummary:
       description: "`title` is the start of a call's complaint, or a PM job's name."
@@ -151,7 +153,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/BoardColumn' } }
         totalCount: { type: integer }
     JobDetail:
-      description: Has either `call` or `pmJob`.
+      description: Has either `call` or `pmJob`. The `customer` of a PM job is the machine's owner.
       type: object
       required: [summary, machine, userNames, reviewItems, isInvoiced]
       properties:

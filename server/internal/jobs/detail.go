@@ -43,12 +43,20 @@ func GetJobDetail(ctx context.Context, q database.Querier, actor database.Actor,
 
 	if summary.Type == openapi.JobTypePm {
 		detail.PmJob, err = loadRecord(ctx, q, actor, jobID, LoadPmJobs)
+	} else {
+		detail.Call, err = loadRecord(ctx, q, actor, jobID, LoadCalls)
+	}
+	if err != nil {
 		return detail, err
 	}
-	if detail.Call, err = loadRecord(ctx, q, actor, jobID, LoadCalls); err != nil || detail.Call.CustomerID == nil {
-		return detail, err
+
+	customerID := machine.OwnerCustomerID
+	if detail.Call != nil {
+		customerID = detail.Call.CustomerID
 	}
-	detail.Customer, err = loadRecord(ctx, q, actor, *detail.Call.CustomerID, customers.LoadCustomers)
+	if customerID != nil {
+		detail.Customer, err = loadRecord(ctx, q, actor, *customerID, customers.LoadCustomers)
+	}
 	return detail, err
 }
 

@@ -49,12 +49,15 @@ func (job *Job) IsClosed() bool {
 // TouchJob gives the job the transaction's revision, marks it as affected, signals its assignee and
 // returns its state. It checks no access, so an operation's own job goes through LoadJobForUpdate.
 func TouchJob(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID) (*Job, error) {
+	// A request from the assignee shows that the assignment has reached their phone.
 	job, err := database.QueryRecord[Job](ctx, tx, `
-		UPDATE jobs SET version = $3, updated_at = $4 WHERE company_id = $1 AND id = $2
+		UPDATE jobs SET version = $3, updated_at = $4,
+			delivered_at = coalesce(delivered_at, CASE WHEN assignee_id = $7 THEN $4::timestamptz END)
+		WHERE company_id = $1 AND id = $2
 		RETURNING id, type, machine_id, schedule_id, status, assignee_id, past_assignee_ids, created_by, created_at,
 			assigned_at, delivered_at, started_at, completed_at, closed_at, closed_by, cancel_reason, hold_reason,
 			findings, is_machine_down, is_auto_cancelled, conflict_version > $5 AND conflict_device_id <> $6 AS is_stale`,
-		tx.CompanyID, jobID, tx.Revision, tx.Now, tx.Origin.BaseVersion, tx.Origin.DeviceID)
+		tx.CompanyID, jobID, tx.Revision, tx.Now, tx.Origin.BaseVersion, tx.Origin.DeviceID, tx.UserID)
 	if err != nil {
 		return nil, database.MapNotFound(err, "jobId", jobID)
 	}

@@ -35,15 +35,17 @@ func ListJobs(ctx context.Context, q database.Querier, actor database.Actor, par
 			WHERE company_id = $1
 				AND ($2::text IS NULL OR search_text LIKE lower($2))
 				AND ($3::text IS NULL OR type = $3)
-				AND ($4::text IS NULL OR status = $4)
-				AND ($5::boolean IS NULL OR (closed_at IS NULL) = $5)
-				AND ($6::boolean IS NULL OR (assignee_id IS NOT NULL) = $6)
-				AND ($7::uuid IS NULL OR assignee_id = $7)
-				AND ($8::uuid IS NULL OR customer_id = $8)
-				AND ($9::uuid IS NULL OR machine_id = $9)`,
+				AND ($4::text IS NULL OR CASE $4
+					WHEN 'open' THEN closed_at IS NULL
+					WHEN 'unassigned' THEN closed_at IS NULL AND assignee_id IS NULL
+					ELSE status = $4
+				END)
+				AND ($5::uuid IS NULL OR assignee_id = $5)
+				AND ($6::uuid IS NULL OR customer_id = $6)
+				AND ($7::uuid IS NULL OR machine_id = $7)`,
 		Args: []any{
-			actor.CompanyID, database.BuildSearchPattern(params.Search), params.Type, params.Status, params.IsOpen,
-			params.IsAssigned, params.AssigneeID, params.CustomerID, params.MachineID,
+			actor.CompanyID, database.BuildSearchPattern(params.Search), params.Type, params.Status,
+			params.AssigneeID, params.CustomerID, params.MachineID,
 		},
 		SortColumns: jobSortColumns[openapi.GetValueOr(params.Sort, openapi.JobSortCreatedAt)],
 		Order:       params.Order,

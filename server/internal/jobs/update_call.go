@@ -12,8 +12,8 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-// UpdateCall changes the fields that payload specifies. A closed call accepts it too, so that the
-// office can link its customer before billing.
+// UpdateCall changes the fields that payload specifies; a customerId without a customerName also sets
+// the name. A closed call accepts it too, so that the office can link its customer before billing.
 func UpdateCall(ctx context.Context, tx *database.CompanyTx, payload openapi.UpdateCallPayload) error {
 	call, err := loadCallForUpdate(ctx, tx, payload.JobID)
 	if err != nil {
@@ -23,7 +23,7 @@ func UpdateCall(ctx context.Context, tx *database.CompanyTx, payload openapi.Upd
 	var customerID *uuid.UUID
 	err = tx.QueryRow(ctx, `
 		UPDATE jobs SET
-			customer_name = coalesce(btrim($3), customer_name),
+			customer_name = coalesce(btrim($3), (SELECT name FROM customers WHERE company_id = $1 AND id = $12), customer_name),
 			customer_reference = coalesce(btrim($4), customer_reference),
 			complaint = coalesce(btrim($5), complaint),
 			site_note = coalesce(btrim($6), site_note),

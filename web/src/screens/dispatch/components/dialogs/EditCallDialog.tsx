@@ -1,0 +1,41 @@
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import type { ServiceCall } from '../../../../../../src/api/schema';
+import { FormDialog } from '../../../../components';
+import { useOperation } from '../../../../hooks';
+import type { CallValues } from '../../callValues';
+import { CallFields } from './CallFields';
+
+interface Props {
+  call: ServiceCall;
+  onClose(): void;
+}
+
+export function EditCallDialog({ call, onClose }: Props): ReactNode {
+  const updateCall = useOperation('updateCall');
+  const form = useForm<CallValues>({ initialValues: call });
+
+  // Sending only the edited fields keeps what another dispatcher has changed meanwhile.
+  async function submitChanges(values: CallValues): Promise<void> {
+    const changes = Object.entries(values).filter(([field]) => form.isDirty(field));
+    if (changes.length > 0) {
+      await updateCall.send(
+        { ...Object.fromEntries(changes), jobId: call.id },
+        { successMessage: 'Call saved' },
+      );
+    }
+  }
+
+  return (
+    <FormDialog
+      title={`Edit call ${call.number}`}
+      size="lg"
+      submitLabel="Save call"
+      form={form}
+      onSubmit={submitChanges}
+      onClose={onClose}
+    >
+      <CallFields form={form} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,5 @@
+import type { JobDetail, PmJob, ServiceCall } from '../../../../src/api/schema';
+
+export function getJobRecord(detail: JobDetail): ServiceCall | PmJob {
+  return detail.call ?? detail.pmJob!;
+}
