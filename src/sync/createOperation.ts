@@ -2,7 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import type { OperationContent, PhoneOperation } from '../domain/applyOperation';
 import type { RunningTimer } from '../domain/labor';
 import { getSubjectId } from '../domain/operationIds';
-import { listRecordEntries } from '../redux/outbox/selectors';
+import { listItems } from '../domain/records';
+import { selectOperations } from '../redux/outbox/selectors';
 import type { RootState } from '../redux/rootReducer';
 import { getServerInstant, type SessionContext } from './session';
 
@@ -15,7 +16,7 @@ export function createOperation(
     ...content,
     id: createUuid(),
     deviceId: state.device.deviceId,
-    baseVersion: getBaseVersion(state, content),
+    baseVersion: getBaseVersion(state, getSubjectId(content)),
     performedAt: getServerInstant(context),
   };
 }
@@ -27,16 +28,13 @@ export function createStopTimer({ job, entry }: RunningTimer): OperationContent 
   };
 }
 
-/** Returns the version of the job that the user was looking at. */
-function getBaseVersion(state: RootState, content: OperationContent): number {
-  const jobId = getSubjectId(content);
-  const storedVersion = state.records.jobs[jobId]?.version ?? 0;
-  if (content.op !== 'saveFindings' && content.op !== 'completeCall') {
-    return storedVersion;
-  }
-  // Unsent findings hide any newer ones from the server, which must not be overwritten unseen.
-  const unsentFindings =
-    listRecordEntries(state, jobId, 'saveFindings').at(0)?.operation ??
-    state.drafts.operations[jobId];
-  return unsentFindings?.baseVersion ?? storedVersion;
+/**
+ * Returns the version of the job that the user was looking at. Unsent work can hide a newer status or
+ * text from the server, so work that follows it keeps its version and overwrites nothing unseen.
+ */
+function getBaseVersion(state: RootState, jobId: string): number {
+  const unsentOperation = [...selectOperations(state), ...listItems(state.drafts.operations)].find(
+    ({ payload }) => 'jobId' in payload && payload.jobId === jobId,
+  );
+  return unsentOperation?.baseVersion ?? state.records.jobs[jobId]?.version ?? 0;
 }

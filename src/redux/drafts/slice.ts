@@ -15,10 +15,7 @@ const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftChanged(state, action: PayloadAction<{ recordId: string; operation: PhoneOperation }>) {
-      const { recordId, operation } = action.payload;
-      // With the version from its first keystroke, a draft becomes a note if the job has changed since.
-      const { baseVersion } = state.operations[recordId] ?? operation;
-      state.operations[recordId] = { ...operation, baseVersion };
+      state.operations[action.payload.recordId] = action.payload.operation;
     },
   },
   extraReducers: builder =>
