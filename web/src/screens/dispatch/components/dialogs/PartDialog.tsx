@@ -3,10 +3,9 @@ import { useForm } from '@mantine/form';
 import { useState, type ReactNode } from 'react';
 import { fieldLimits } from '../../../../../../src/api/fieldLimits';
 import type { JobSummary, PartUnit } from '../../../../../../src/api/schema';
+import { PART_UNITS } from '../../../../../../src/domain/parts';
 import { DecimalInput, FormDialog, PICKER_PAGE_SIZE, RecordPicker } from '../../../../components';
 import { useApiQuery, useNewId, useOperation } from '../../../../hooks';
-
-const UNITS: PartUnit[] = ['ea', 'L', 'qt', 'gal', 'kg'];
 
 interface PartValues {
   catalogPartId: string | null;
@@ -98,7 +97,7 @@ export function PartDialog({ job, onClose }: Props): ReactNode {
         />
         <Select
           label="Unit"
-          data={UNITS}
+          data={PART_UNITS}
           disabled={catalogPartId !== null}
           {...form.getInputProps('unit')}
         />
