@@ -8,7 +8,7 @@ export function useOpenJob(): (target: { jobId: string; jobType: JobType }) => v
   const navigation = useNavigation();
 
   return useCallback(
-    ({ jobId, jobType }) => navigation.navigate(DETAIL_ROUTES[jobType], { jobId }),
+    ({ jobId, jobType }) => navigation.navigate(DETAIL_ROUTES[jobType], { jobId }, { pop: true }),
     [navigation],
   );
 }

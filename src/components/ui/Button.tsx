@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { theme } from '../../theme';
 import { AppText } from './AppText';
@@ -17,7 +17,6 @@ export type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface Props {
   label: string;
-  /** While a returned promise is pending the button is disabled, so a double tap saves once. */
   onPress: () => unknown;
   variant?: ButtonVariant;
   icon?: LucideIcon;
@@ -35,24 +34,14 @@ export function Button({
   isDisabled = false,
   isLoading = false,
 }: Props): ReactElement {
-  const [isPending, setIsPending] = useState(false);
   const { foreground, background } = isDisabled ? theme.tones.neutral : VARIANT_COLORS[variant];
-
-  async function handlePress(): Promise<void> {
-    setIsPending(true);
-    try {
-      await onPress();
-    } finally {
-      setIsPending(false);
-    }
-  }
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading || isPending}
-      onPress={handlePress}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: theme.colors[background] }]}
     >
       {isLoading && <ActivityIndicator color={theme.colors[foreground]} />}

@@ -9,12 +9,13 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const BOTTOM_BAR_CLEARANCE = theme.sizes.button + theme.spacing.xxl;
 const TOAST_KINDS = {
   success: { icon: CircleCheck, backgroundColor: theme.colors.text, durationMs: 3500 },
   error: { icon: CircleAlert, backgroundColor: theme.colors.danger, durationMs: 6000 },
@@ -30,9 +31,9 @@ export function useToast(): ShowToast {
   return useContext(ToastContext)!;
 }
 
-/** A toast appears at the top, clear of the keyboard, and passes touches through. */
+/** A toast appears above the tab bar, action bar or keyboard, and passes touches through. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
@@ -51,31 +52,44 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View style={[styles.toast, { top, backgroundColor: toast.backgroundColor }]}>
-          <Icon icon={toast.icon} color="onPrimary" />
-          <AppText variant="bodyStrong" color="onPrimary" style={styles.message}>
-            {toast.message}
-          </AppText>
-        </View>
-      )}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        {toast && (
+          <View
+            style={[
+              styles.toast,
+              {
+                marginBottom: bottom + BOTTOM_BAR_CLEARANCE,
+                backgroundColor: toast.backgroundColor,
+              },
+            ]}
+          >
+            <Icon icon={toast.icon} color="onPrimary" />
+            <AppText variant="bodyStrong" color="onPrimary" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: theme.spacing.md,
-    right: theme.spacing.md,
-    flexDirection: 'row',
+  layer: {
     alignItems: 'center',
-    gap: theme.spacing.md,
-    marginTop: theme.spacing.xs,
-    padding: theme.spacing.lg,
-    borderRadius: theme.radius.md,
-    boxShadow: theme.shadows.bar,
+    justifyContent: 'flex-end',
+    paddingHorizontal: theme.spacing.lg,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+    borderRadius: theme.radius.xl,
+    boxShadow: theme.shadows.bar,
+  },
+  message: { flexShrink: 1 },
 });

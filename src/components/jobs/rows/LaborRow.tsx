@@ -17,7 +17,7 @@ export function LaborRow({ job }: Pick<JobRowProps, 'job'>): ReactElement {
     <SummaryRow
       icon={Clock}
       label="Labor"
-      value={isTimerRunning ? 'Timer running' : formatMinutes(sumLaborMinutes(job.laborEntries))}
+      value={isTimerRunning ? 'Running' : formatMinutes(sumLaborMinutes(job.laborEntries))}
       syncMarker={entryMarker ?? timerMarker}
       onPress={() => navigation.navigate('JobLabor', { jobId: job.id })}
     />

@@ -1,9 +1,12 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { getErrorMessage } from '../../../domain/errorMessages';
+import { Banner } from '../Banner';
 import { Button, type ButtonVariant } from '../Button';
 import { BottomSheet } from '../modals/BottomSheet';
 import { useCurrentModal } from '../modals/modalContexts';
-import { useRunAction } from '../useRunAction';
+import { useToast } from '../ToastProvider';
 
 interface Props<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -28,24 +31,36 @@ export function FormSheet<Values extends FieldValues>({
   onSubmit,
   children,
 }: Props<Values>): ReactElement {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const { closeModal } = useCurrentModal();
-  const runAction = useRunAction();
+  const showToast = useToast();
 
   const submitForm = form.handleSubmit(async values => {
     if (confirmSubmit && !(await confirmSubmit(values))) {
       return;
     }
-    if (await runAction(() => onSubmit(values), successMessage)) {
-      closeModal();
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+      return;
     }
+    showToast(successMessage);
+    closeModal();
   });
 
   return (
     <BottomSheet
       title={title}
       hasUnsavedChanges={isDirty}
-      footer={<Button label={submitLabel} variant={submitVariant} onPress={submitForm} />}
+      footer={
+        <>
+          {!!errors.root?.message && (
+            <Banner tone="danger" icon={CircleAlert} title={errors.root.message} />
+          )}
+          <Button label={submitLabel} variant={submitVariant} onPress={submitForm} />
+        </>
+      }
     >
       {children}
     </BottomSheet>

@@ -1,44 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { theme } from '../../../theme';
-import { AppText } from '../AppText';
+import { RowLabel, rowStyles, type RowLabelProps } from '../RowLabel';
+import { Touchable } from '../Touchable';
 
-export interface SwitchRowProps {
-  label: string;
-  description?: string;
+export interface SwitchRowProps extends RowLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
+/** The whole row is the touch target, because the switch alone is too small for a glove. */
+export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="detail" color="textSecondary">
-            {description}
-          </AppText>
-        )}
+    <Touchable
+      role="switch"
+      aria-label={labelProps.label}
+      accessibilityHint={labelProps.description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={rowStyles.row}
+    >
+      <RowLabel {...labelProps} />
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          thumbColor={theme.colors.surface}
+          trackColor={{ false: theme.colors.inputBorder, true: theme.colors.primary }}
+        />
       </View>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        hitSlop={theme.spacing.md}
-        thumbColor={theme.colors.surface}
-        trackColor={{ false: theme.colors.inputBorder, true: theme.colors.primary }}
-      />
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.md,
-    minHeight: theme.sizes.touchTarget,
-  },
-  text: { flex: 1 },
+  indicator: { pointerEvents: 'none' },
 });

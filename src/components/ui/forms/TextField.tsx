@@ -18,7 +18,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={styles.row}>
+      <View>
         <TextInput
           aria-label={label}
           placeholderTextColor={theme.colors.textSecondary}
@@ -29,18 +29,20 @@ export function TextField({
             inputStyles.box,
             styles.input,
             inputProps.multiline && styles.multiline,
+            !!trailing && styles.withTrailing,
             !!error && inputStyles.invalid,
           ]}
           {...inputProps}
         />
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
-  input: { ...theme.typography.body, flex: 1, minWidth: 0, color: theme.colors.text },
+  input: { ...theme.typography.body, color: theme.colors.text },
+  withTrailing: { paddingRight: theme.sizes.touchTarget },
+  trailing: { position: 'absolute', top: 1, right: 1, bottom: 1, justifyContent: 'center' },
   multiline: { minHeight: theme.sizes.multilineInput, textAlignVertical: 'top' },
 });

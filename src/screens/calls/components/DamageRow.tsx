@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ServiceCall } from '../../../api/schema';
 import { SummaryRow } from '../../../components/jobs';
 import { useOpenModal } from '../../../components/ui';
-import { useSyncMarker } from '../../../hooks';
+import { useJobPhotos, useSyncMarker } from '../../../hooks';
 import { DamageSheet } from './DamageSheet';
 
 interface Props {
@@ -14,6 +14,8 @@ interface Props {
 export function DamageRow({ call, isReadOnly }: Props): ReactElement {
   const openModal = useOpenModal();
   const syncMarker = useSyncMarker(call.id, 'flagDamage');
+  const hasPhotos = useJobPhotos(call).some(photo => photo.isDamage);
+  const unflaggedValue = hasPhotos ? 'Not flagged' : 'None';
   const flaggedValue = call.damageReviewed ? 'Reviewed' : 'Flagged';
 
   function openSheet(): void {
@@ -24,9 +26,9 @@ export function DamageRow({ call, isReadOnly }: Props): ReactElement {
     <SummaryRow
       icon={TriangleAlert}
       label="Customer damage"
-      value={call.damageFlag ? flaggedValue : 'None'}
+      value={call.damageFlag ? flaggedValue : unflaggedValue}
       syncMarker={syncMarker}
-      onPress={isReadOnly && !call.damageFlag ? undefined : openSheet}
+      onPress={isReadOnly && !call.damageFlag && !hasPhotos ? undefined : openSheet}
     />
   );
 }

@@ -1,13 +1,19 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { fieldLimits } from '../../../api/fieldLimits';
-import { SyncMarker } from '../../../components/sync';
 import { AppText, Card, TextField, useRunAction } from '../../../components/ui';
 import { getErrorCodeMessage } from '../../../domain/errorMessages';
 import { formatDecimal } from '../../../domain/numbers';
-import { useFindingsDraft } from '../../../hooks';
+import { useFindingsDraft, useSyncMarker } from '../../../hooks';
 
 const { maxLength } = fieldLimits.SaveFindingsPayload.findings;
+
+// A hint is always present, so that saving on blur does not move the row being tapped below it.
+const SYNC_HINTS = {
+  synced: 'Saved as you type.',
+  pending: 'Saved, waiting to send.',
+  failed: 'Not sent. See Sync Status.',
+};
 
 interface Props {
   jobId: string;
@@ -20,6 +26,7 @@ interface Props {
 /** Owns the draft, so that a keystroke re-renders nothing else. */
 export function FindingsCard({ jobId, inputRef, isRequired, isReadOnly }: Props): ReactElement {
   const { text, setText, saveText } = useFindingsDraft(jobId);
+  const syncMarker = useSyncMarker(jobId, 'saveFindings');
   const runAction = useRunAction();
 
   if (isReadOnly) {
@@ -40,7 +47,7 @@ export function FindingsCard({ jobId, inputRef, isRequired, isReadOnly }: Props)
         hint={
           text.length >= maxLength
             ? `Findings hold at most ${formatDecimal(maxLength)} characters.`
-            : undefined
+            : SYNC_HINTS[syncMarker ?? 'synced']
         }
         error={
           isRequired && text.trim() === '' ? getErrorCodeMessage('findings_required') : undefined
@@ -51,7 +58,6 @@ export function FindingsCard({ jobId, inputRef, isRequired, isReadOnly }: Props)
         onChangeText={setText}
         onBlur={() => runAction(saveText)}
       />
-      <SyncMarker recordId={jobId} operationName="saveFindings" />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { SwitchRow, useRunAction } from '../../../components/ui';
 import { useBackgroundService } from '../../../hooks';
@@ -9,6 +10,7 @@ export function BackgroundConnectionRow(): ReactElement {
 
   return (
     <SwitchRow
+      icon={BellRing}
       label="Background connection"
       description={
         pausedUntil === null

@@ -24,7 +24,7 @@ export function Logo(): ReactElement {
         Wrenchline
       </AppText>
       <AppText color="textSecondary" style={styles.tagline}>
-        Service calls and maintenance for your shop
+        Service calls and maintenance
       </AppText>
     </View>
   );

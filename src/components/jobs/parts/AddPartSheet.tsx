@@ -2,21 +2,20 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { fieldLimits } from '../../../api/fieldLimits';
-import type { PartUnit } from '../../../api/schema';
 import {
   FormNumberField,
   FormSegmentedField,
   FormSheet,
   FormSwitchField,
   FormTextField,
-} from '../../../components/ui';
+} from '../../ui';
 import { parseDecimal } from '../../../domain/numbers';
+import { PART_UNITS } from '../../../domain/parts';
 import { useSaveOperation } from '../../../hooks';
-import { EMPTY_PART_VALUES, type PartValues } from '../partForm';
+import { EMPTY_PART_VALUES, type PartValues } from './partForm';
 import { PartLookupField } from './PartLookupField';
 
-const UNITS: PartUnit[] = ['ea', 'L', 'qt', 'gal', 'kg'];
-const UNIT_OPTIONS = UNITS.map(unit => ({ value: unit, label: unit }));
+const UNIT_OPTIONS = PART_UNITS.map(unit => ({ value: unit, label: unit }));
 
 interface Props {
   jobId: string;

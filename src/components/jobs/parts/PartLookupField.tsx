@@ -2,11 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { fieldLimits } from '../../../api/fieldLimits';
-import { ScanButton } from '../../../components/scanner/ScanButton';
-import { FormTextField, IconLabel, SuggestionList } from '../../../components/ui';
+import { ScanButton } from '../../scanner/ScanButton';
+import { FormTextField, IconLabel, SuggestionList } from '../../ui';
 import { findPartByCode, searchCatalog } from '../../../domain/catalog';
 import { useCatalogParts } from '../../../hooks';
-import { EMPTY_PART_VALUES, getCatalogPartValues, type PartValues } from '../partForm';
+import { EMPTY_PART_VALUES, getCatalogPartValues, type PartValues } from './partForm';
 
 interface Props {
   form: UseFormReturn<PartValues>;

@@ -1,4 +1,4 @@
-import type { CatalogPart, PartUnit } from '../../api/schema';
+import type { CatalogPart, PartUnit } from '../../../api/schema';
 
 export interface PartValues {
   name: string;
