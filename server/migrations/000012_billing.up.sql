@@ -68,7 +68,8 @@ CREATE TABLE invoice_lines (
     has_long_entry   boolean NOT NULL DEFAULT false,
     PRIMARY KEY (company_id, invoice_id, id),
     FOREIGN KEY (company_id, invoice_id) REFERENCES invoices ON DELETE CASCADE,
-    FOREIGN KEY (company_id, technician_id) REFERENCES users
+    FOREIGN KEY (company_id, technician_id) REFERENCES users,
+    CONSTRAINT invoice_lines_whole_minutes CHECK (kind <> 'labor' OR quantity = trunc(quantity))
 );
 
 CREATE TABLE invoice_emails (
@@ -266,7 +267,7 @@ BEGIN
     END IF;
 
     DELETE FROM billable_jobs WHERE company_id = job.company_id AND job_id = job.id;
-    IF job.closed_at IS NULL OR job.status NOT IN ('completed', 'cancelled') THEN
+    IF job.closed_at IS NULL THEN
         RETURN NULL;
     END IF;
 

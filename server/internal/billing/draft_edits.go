@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
 )
@@ -47,6 +48,14 @@ func SaveInvoiceLine(ctx context.Context, tx *database.CompanyTx, payload openap
 			unit_price_cents = excluded.unit_price_cents, is_taxable = excluded.is_taxable`,
 		tx.CompanyID, payload.InvoiceID, payload.ID, payload.Kind, payload.Description, payload.Quantity,
 		payload.UnitPriceCents, payload.IsTaxable)
+	if database.IsConstraintViolation(err, "invoice_lines_whole_minutes") {
+		return apperror.NewField(
+			openapi.ErrorCodeFieldInvalid,
+			"quantity",
+			"quantity %v is not a whole number of minutes",
+			payload.Quantity,
+		)
+	}
 	if err != nil {
 		return fmt.Errorf("save invoice line %s: %w", payload.ID, err)
 	}
