@@ -83,6 +83,8 @@ components:
           invoice_total_changed,
           invoice_total_out_of_range,
           invoice_has_credit_notes,
+          mail_not_configured,
+          attachment_too_large,
         ]
     InvoiceStatus: { type: string, enum: [draft, open, overdue, paid, void] }
     InvoiceStatusFilter: { type: string, enum: [draft, unpaid, overdue, paid, void] }

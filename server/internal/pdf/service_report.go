@@ -23,7 +23,6 @@ type ServiceReport struct {
 	Checklist         []openapi.ChecklistResult
 	Labor             []ReportedLabor
 	Parts             []openapi.PartUsage
-	Photos            []Photo
 	Signature         *openapi.Signature
 }
 
@@ -43,7 +42,7 @@ var (
 )
 
 // RenderServiceReport returns the report without the sections that the job has nothing for.
-func RenderServiceReport(issuer Issuer, report ServiceReport) ([]byte, error) {
+func RenderServiceReport(issuer Issuer, report ServiceReport, photos []Photo) ([]byte, error) {
 	l := startDocument(issuer, "Service report")
 	closing := field{"Completed", issuer.formatTime(report.ClosedAt)}
 	if report.Status == openapi.JobStatusCancelled {
@@ -71,7 +70,7 @@ func RenderServiceReport(issuer Issuer, report ServiceReport) ([]byte, error) {
 	if report.Signature != nil {
 		l.writeSignature(issuer, *report.Signature)
 	}
-	l.writePhotos(issuer, "Photos", report.Photos)
+	l.writePhotos(issuer, "Photos", photos)
 	return l.encodePages()
 }
 
