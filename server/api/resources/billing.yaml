@@ -60,7 +60,7 @@ components:
       type: object
       required:
         [
-          jobId,
+          id,
           jobTitle,
           unitNumber,
           machineDescription,
@@ -78,7 +78,7 @@ components:
           draftInvoiceId,
         ]
       properties:
-        jobId: { $ref: '#/components/schemas/Id' }
+        id: { $ref: '#/components/schemas/Id' }
         jobTitle: { type: string }
         unitNumber: { type: string }
         machineDescription: { type: string }

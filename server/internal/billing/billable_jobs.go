@@ -27,7 +27,7 @@ const (
 
 	selectBillableJobs = `
 		SELECT * FROM (
-			SELECT billable.job_id, billable.closed_at, billable.reason, billable.labor_minutes, billable.part_count,
+			SELECT billable.job_id AS id, billable.closed_at, billable.reason, billable.labor_minutes, billable.part_count,
 				billable.has_undecided_damage, job.damage_note, ` + jobTitleExpression + ` AS job_title,
 				machine.unit_number, machine.description AS machine_description,
 				machine.owner_customer_id IS NULL AS is_shop_owned,
@@ -52,7 +52,7 @@ func ListBillableJobs(ctx context.Context, ledger Ledger, params openapi.ListBil
 			WHERE ($2::text IS NULL OR job_title ILIKE $2 OR unit_number ILIKE $2 OR customer_name ILIKE $2)
 				AND ($3::text IS NULL OR default_billing_type = $3)`,
 		Args:        []any{ledger.companyID, database.BuildSearchPattern(params.Search), params.DefaultBillingType},
-		SortColumns: []string{"closed_at", "job_id"},
+		SortColumns: []string{"closed_at", "id"},
 		Order:       params.Order,
 		Page:        params.Page,
 		PageSize:    params.PageSize,
@@ -83,7 +83,7 @@ func GetJobBilling(ctx context.Context, ledger Ledger, jobID uuid.UUID) (billing
 
 // findBillableJob returns nil when the job is not in Ready to bill.
 func findBillableJob(ctx context.Context, q database.Querier, companyID, jobID uuid.UUID) (*openapi.BillableJob, error) {
-	matches, err := database.QueryRecords[openapi.BillableJob](ctx, q, selectBillableJobs+` WHERE job_id = $2`, companyID, jobID)
+	matches, err := database.QueryRecords[openapi.BillableJob](ctx, q, selectBillableJobs+` WHERE id = $2`, companyID, jobID)
 	if len(matches) == 0 {
 		return nil, err
 	}

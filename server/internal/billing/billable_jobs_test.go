@@ -28,7 +28,7 @@ func TestCompletedCallIsReadyToBillWithAnEstimate(t *testing.T) {
 	actual := shop.listBillableJobs()
 
 	require.Len(t, actual, 1)
-	require.Equal(t, jobID, actual[0].JobID)
+	require.Equal(t, jobID, actual[0].ID)
 	require.EqualValues(t, 120_00, actual[0].EstimatedCents)
 	require.Equal(t, openapi.BillingTypeCustomer, actual[0].DefaultBillingType)
 }
@@ -51,7 +51,7 @@ func TestDamageToShopOwnedMachineDefaultsToCustomer(t *testing.T) {
 	actual := getJSON[openapi.BillableJobPage](shop, "/billable-jobs?defaultBillingType=customer").Items
 
 	require.Len(t, actual, 1)
-	require.Equal(t, jobID, actual[0].JobID)
+	require.Equal(t, jobID, actual[0].ID)
 }
 
 func TestCancelledCallIsListedOnlyWhenItHasWork(t *testing.T) {
@@ -66,7 +66,7 @@ func TestCancelledCallIsListedOnlyWhenItHasWork(t *testing.T) {
 
 	actual := shop.listBillableJobs()
 	require.Len(t, actual, 1)
-	require.Equal(t, workedJobID, actual[0].JobID)
+	require.Equal(t, workedJobID, actual[0].ID)
 	require.Equal(t, openapi.BillableReasonCancelled, actual[0].Reason)
 }
 

@@ -23,15 +23,15 @@ func DraftInvoice(ctx context.Context, tx *database.CompanyTx, payload openapi.D
 	}
 
 	if job.DraftInvoiceID == nil {
-		if err := insertDraft(ctx, tx, payload.InvoiceID, job.JobID, cmp.Or(payload.CustomerID, job.CustomerID)); err != nil {
+		if err := insertDraft(ctx, tx, payload.InvoiceID, job.ID, cmp.Or(payload.CustomerID, job.CustomerID)); err != nil {
 			return err
 		}
 	} else if *job.DraftInvoiceID != payload.InvoiceID {
-		return apperror.New(openapi.ErrorCodeJobNotBillable, "job %s already has draft %s", job.JobID, job.DraftInvoiceID)
+		return apperror.New(openapi.ErrorCodeJobNotBillable, "job %s already has draft %s", job.ID, job.DraftInvoiceID)
 	}
 
 	if openapi.GetValue(payload.DamageDecision) != openapi.DamageDecisionAmountOnly {
-		if err := insertRepairLines(ctx, tx, payload.InvoiceID, job.JobID); err != nil {
+		if err := insertRepairLines(ctx, tx, payload.InvoiceID, job.ID); err != nil {
 			return err
 		}
 	}
@@ -52,7 +52,7 @@ func validateDamageCharge(job *openapi.BillableJob, payload openapi.DraftInvoice
 	needsAmount := decision == openapi.DamageDecisionAmountOnly || decision == openapi.DamageDecisionRepairAndAmount
 	switch {
 	case payload.DamageDecision != nil && !job.HasUndecidedDamage:
-		return apperror.NewField(openapi.ErrorCodeFieldInvalid, "damageDecision", "job %s has no undecided damage", job.JobID)
+		return apperror.NewField(openapi.ErrorCodeFieldInvalid, "damageDecision", "job %s has no undecided damage", job.ID)
 	case needsAmount && payload.DamageAmountCents == nil:
 		return apperror.NewField(openapi.ErrorCodeFieldRequired, "damageAmountCents",
 			"damageDecision %q requires damageAmountCents", decision)

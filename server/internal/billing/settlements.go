@@ -61,9 +61,9 @@ func requireBillableJob(ctx context.Context, tx *database.CompanyTx, jobID uuid.
 func settleJob(ctx context.Context, tx *database.CompanyTx, job *openapi.BillableJob, decision settlement) error {
 	if job.HasUndecidedDamage {
 		if decision.damageDecision == nil {
-			return apperror.New(openapi.ErrorCodeDamageDecisionRequired, "job %s has damage that is neither billed nor waived", job.JobID)
+			return apperror.New(openapi.ErrorCodeDamageDecisionRequired, "job %s has damage that is neither billed nor waived", job.ID)
 		}
-		if err := jobs.ReviewDamage(ctx, tx, openapi.ReviewDamagePayload{JobID: job.JobID}); err != nil {
+		if err := jobs.ReviewDamage(ctx, tx, openapi.ReviewDamagePayload{JobID: job.ID}); err != nil {
 			return err
 		}
 	}
@@ -73,10 +73,10 @@ func settleJob(ctx context.Context, tx *database.CompanyTx, job *openapi.Billabl
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8,
 			(SELECT coalesce(jsonb_object_agg(id, minutes), '{}') FROM unbilled_labor WHERE company_id = $1 AND job_id = $2),
 			ARRAY(SELECT id FROM unbilled_parts WHERE company_id = $1 AND job_id = $2))`,
-		tx.CompanyID, job.JobID, decision.billingType, decision.invoiceID, decision.damageDecision, job.DamageNote,
+		tx.CompanyID, job.ID, decision.billingType, decision.invoiceID, decision.damageDecision, job.DamageNote,
 		job.ClosedAt, tx.Now)
 	if err != nil {
-		return fmt.Errorf("insert settlement of job %s: %w", job.JobID, err)
+		return fmt.Errorf("insert settlement of job %s: %w", job.ID, err)
 	}
 	return nil
 }
