@@ -154,6 +154,7 @@ components:
           invoiceId,
           paymentId,
           creditNoteId,
+          creditNoteNumber,
           isVoided,
           amountCents,
           balanceCents,
@@ -166,6 +167,7 @@ components:
         invoiceId: { $ref: '#/components/schemas/NullableId' }
         paymentId: { $ref: '#/components/schemas/NullableId' }
         creditNoteId: { $ref: '#/components/schemas/NullableId' }
+        creditNoteNumber: { type: integer, nullable: true }
         isVoided: { type: boolean }
         amountCents: { $ref: '#/components/schemas/Cents' }
         balanceCents: { $ref: '#/components/schemas/Cents' }

@@ -13,7 +13,7 @@ import (
 // selectDescribedEntries words the rows of a preceding WITH query named entry, in which $1 is the company id.
 const selectDescribedEntries = `
 	SELECT entry.sequence_number, entry.entry_date::text AS date, entry.kind, entry.invoice_id, entry.payment_id,
-		entry.credit_note_id, entry.amount_cents, entry.balance_cents,
+		entry.credit_note_id, credit_note.number AS credit_note_number, entry.amount_cents, entry.balance_cents,
 		CASE
 			WHEN entry.kind IN ('invoice', 'invoice_void') THEN invoice.void_date
 			ELSE coalesce(payment.void_date, credit_note.void_date)

@@ -1,0 +1,23 @@
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { DateInput } from '../../../components';
+import type { DateParam } from '../useDateParam';
+
+interface Props {
+  from: DateParam;
+  to: DateParam;
+}
+
+export function PeriodInputs({ from, to }: Props): ReactNode {
+  return (
+    <Group gap="xs" align="flex-start">
+      <DateInput label="From" w={170} {...from.inputProps} />
+      <DateInput
+        label="To"
+        w={170}
+        error={from.date > to.date && 'Must not be before From'}
+        {...to.inputProps}
+      />
+    </Group>
+  );
+}

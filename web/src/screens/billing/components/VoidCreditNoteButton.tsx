@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useOperation } from '../../../hooks';
+import { DialogButton } from './DialogButton';
+import { VoidDialog } from './VoidDialog';
+
+interface Props {
+  creditNoteId: string;
+}
+
+export function VoidCreditNoteButton({ creditNoteId }: Props): ReactNode {
+  const voidCreditNote = useOperation('voidCreditNote');
+
+  return (
+    <DialogButton label="Void" variant="subtle" color="red" size="compact-sm">
+      {onClose => (
+        <VoidDialog
+          documentName="credit note"
+          consequence="The customer owes the credited amount again as of today."
+          onVoid={reason =>
+            voidCreditNote.send({ creditNoteId, reason }, { successMessage: 'Credit note voided' })
+          }
+          onClose={onClose}
+        />
+      )}
+    </DialogButton>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useOperation } from '../../../hooks';
+import { DialogButton } from './DialogButton';
+import { VoidDialog } from './VoidDialog';
+
+interface Props {
+  paymentId: string;
+}
+
+export function VoidPaymentButton({ paymentId }: Props): ReactNode {
+  const voidPayment = useOperation('voidPayment');
+
+  return (
+    <DialogButton label="Void" variant="subtle" color="red" size="compact-sm">
+      {onClose => (
+        <VoidDialog
+          documentName="payment"
+          consequence="The whole payment is reversed as of today, on every invoice that it paid."
+          onVoid={reason =>
+            voidPayment.send({ paymentId, reason }, { successMessage: 'Payment voided' })
+          }
+          onClose={onClose}
+        />
+      )}
+    </DialogButton>
+  );
+}
