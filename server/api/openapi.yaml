@@ -1455,6 +1455,8 @@ components:
         - invoice_total_changed
         - invoice_total_out_of_range
         - invoice_has_credit_notes
+        - mail_not_configured
+        - attachment_too_large
         - findings_required
         - timer_running
         - reason_required
@@ -1652,7 +1654,7 @@ components:
         and the estimate excludes tax and unpriced items.
       type: object
       required:
-        - jobId
+        - id
         - jobTitle
         - unitNumber
         - machineDescription
@@ -1669,7 +1671,7 @@ components:
         - defaultBillingType
         - draftInvoiceId
       properties:
-        jobId:
+        id:
           $ref: "#/components/schemas/Id"
         jobTitle:
           type: string
@@ -4757,6 +4759,7 @@ components:
         - invoiceId
         - paymentId
         - creditNoteId
+        - creditNoteNumber
         - isVoided
         - amountCents
         - balanceCents
@@ -4776,6 +4779,9 @@ components:
           $ref: "#/components/schemas/NullableId"
         creditNoteId:
           $ref: "#/components/schemas/NullableId"
+        creditNoteNumber:
+          type: integer
+          nullable: true
         isVoided:
           type: boolean
         amountCents:

@@ -42,9 +42,7 @@ func TestCustomerNameStaysTextInMail(t *testing.T) {
 
 	shop.emailInvoice(shop.createInvoice(100_00).ID, buildEmailRequest("ap@otani.example")).RequireStatus(http.StatusNoContent)
 
-	var body string
-	require.NoError(t, shop.DB.QueryRow(t.Context(), `SELECT body FROM mail_messages`).Scan(&body))
-	require.Contains(t, body, "Invoice 1 for <b>Ōtani & Sons</b> is attached.")
+	require.Contains(t, shop.ListQueuedMail()[0].Body, "Invoice 1 for <b>Ōtani & Sons</b> is attached.")
 }
 
 func TestEmailRequiresOneValidRecipient(t *testing.T) {

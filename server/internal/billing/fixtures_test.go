@@ -52,7 +52,7 @@ func (s billingShop) requireRejection(op string, payload object, expectedCode op
 }
 
 func (s billingShop) updateCompany(settings object) {
-	s.Admin.ApplyOperation("updateCompany", settings)
+	s.Admin.SendJSON(http.MethodPatch, "/company", settings).RequireStatus(http.StatusOK)
 }
 
 func (s billingShop) updateCustomer(fields object) {

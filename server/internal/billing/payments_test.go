@@ -154,3 +154,12 @@ func TestInvalidPaymentNamesItsFieldAndChangesNothing(t *testing.T) {
 
 	require.Equal(t, expectedBalance, shop.getBalance())
 }
+
+func TestLargestPaymentIsRecordedToTheCent(t *testing.T) {
+	t.Parallel()
+	shop := newShop(t)
+
+	shop.recordPayment(99_999_999_99)
+
+	require.EqualValues(t, -99_999_999_99, shop.getBalance().BalanceCents)
+}

@@ -12,7 +12,7 @@ func (s *Server) DownloadInvoice(
 	ctx context.Context,
 	request openapi.DownloadInvoiceRequestObject,
 ) (openapi.DownloadInvoiceResponseObject, error) {
-	content, err := s.getPrinter().PrintInvoice(ctx, getActor(ctx), request.ID)
+	content, err := s.getPrinter().PrintInvoice(getRequestContext(ctx), getActor(ctx), request.ID)
 	return openapi.DownloadInvoice200ApplicationPdfResponse{PdfApplicationPdfResponse: newPdfResponse(content)}, err
 }
 
@@ -37,7 +37,7 @@ func (s *Server) DownloadServiceReport(
 	ctx context.Context,
 	request openapi.DownloadServiceReportRequestObject,
 ) (openapi.DownloadServiceReportResponseObject, error) {
-	content, err := s.getPrinter().PrintServiceReport(ctx, getActor(ctx), request.ID)
+	content, err := s.getPrinter().PrintServiceReport(getRequestContext(ctx), getActor(ctx), request.ID)
 	return openapi.DownloadServiceReport200ApplicationPdfResponse{PdfApplicationPdfResponse: newPdfResponse(content)}, err
 }
 
@@ -45,7 +45,7 @@ func (s *Server) EmailInvoice(ctx context.Context, request openapi.EmailInvoiceR
 	if !s.Config.SMTP.IsConfigured() {
 		return nil, apperror.New(openapi.ErrorCodeMailNotConfigured, "SMTP_HOST is not set")
 	}
-	return openapi.EmailInvoice204Response{}, s.getPrinter().EmailInvoice(ctx, getActor(ctx), request.ID, *request.Body)
+	return openapi.EmailInvoice204Response{}, s.getPrinter().EmailInvoice(getRequestContext(ctx), getActor(ctx), request.ID, *request.Body)
 }
 
 func (s *Server) getPrinter() billing.Printer {

@@ -8,6 +8,7 @@ import type {
   PaymentMethod,
 } from '../../../../src/api/schema';
 import { formatCount } from '../../utils/formatters';
+import { formatMinutes } from '../dispatch/jobLabels';
 
 export const BILLING_TYPE_LABELS: Record<BillingType, string> = {
   customer: 'Customer',
@@ -45,10 +46,6 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   cash: 'Cash',
   other: 'Other',
 };
-
-export function buildOptions(labels: Record<string, string>): { value: string; label: string }[] {
-  return Object.entries(labels).map(([value, label]) => ({ value, label }));
-}
 
 export function formatInvoiceTitle({ number }: InvoiceSummary): string {
   return number === null ? 'Draft invoice' : `Invoice ${number}`;

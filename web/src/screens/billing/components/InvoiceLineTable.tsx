@@ -5,6 +5,7 @@ import type { Invoice, InvoiceLine } from '../../../../../src/api/schema';
 import { formatDecimal } from '../../../../../src/domain/numbers';
 import { LocalTable, type Column } from '../../../components';
 import { useFormatters } from '../../../hooks';
+import { formatMinutes } from '../../dispatch/jobLabels';
 import { DialogButton } from './DialogButton';
 import { InvoiceTotals } from './InvoiceTotals';
 import { LINE_ACTIONS_WIDTH, LineActions } from './LineActions';

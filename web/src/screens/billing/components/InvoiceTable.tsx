@@ -2,7 +2,8 @@ import { FileText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { InvoiceStatusFilter, InvoiceSummary } from '../../../../../src/api/schema';
 import { DataTable, type Column, type Filter } from '../../../components';
-import { buildOptions, INVOICE_STATUS_LABELS } from '../labels';
+import { buildOptions } from '../../dispatch/jobLabels';
+import { INVOICE_STATUS_LABELS } from '../labels';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 const STATUS_FILTER_LABELS: Record<InvoiceStatusFilter, string> = {
