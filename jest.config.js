@@ -16,6 +16,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   globalSetup: './dev/testing/jestGlobalSetup.ts',
   globalTeardown: './dev/testing/jestGlobalTeardown.ts',
+  // lucide-react-native ships .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
 };

@@ -9,6 +9,7 @@ export { JobLoader, type LoadedJob } from './JobLoader';
 export { JobNotes } from './JobNotes';
 export { MachineCard } from './MachineCard';
 export { MeterReadingSheet } from './MeterReadingSheet';
+export { AddPartSheet } from './parts/AddPartSheet';
 export { PriorityBadge } from './PriorityBadge';
 export { RecentWorkLink } from './RecentWorkLink';
 export { LaborRow } from './rows/LaborRow';

@@ -1,7 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { JobLoader, PARTS_TITLES } from '../../components/jobs';
+import { AddPartSheet, JobLoader, PARTS_TITLES } from '../../components/jobs';
 import {
   ActionBar,
   BackHeader,
@@ -12,7 +12,6 @@ import {
   ScrollBody,
   useOpenModal,
 } from '../../components/ui';
-import { AddPartSheet } from './components/AddPartSheet';
 import { PartUsageRow } from './components/PartUsageRow';
 import type { JobScreenProps } from './routes';
 
