@@ -436,6 +436,28 @@ paths:
                 $ref: "#/components/schemas/MachineDetail"
         default:
           $ref: "#/components/responses/Failure"
+  /readings:
+    get:
+      operationId: listReadings
+      summary: Lists a machine's readings by page number, newest first, including voided ones.
+      x-minimum-role: dispatcher
+      parameters:
+        - name: machineId
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Page"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of readings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReadingList"
+        default:
+          $ref: "#/components/responses/Failure"
   /unit-numbers/next:
     get:
       operationId: getNextUnitNumber
@@ -740,7 +762,7 @@ paths:
           in: query
           schema:
             $ref: "#/components/schemas/Id"
-        - name: isUnassigned
+        - name: isAssigned
           in: query
           schema:
             type: boolean
@@ -2555,6 +2577,8 @@ components:
           $ref: "#/components/schemas/Machine"
         ownerName:
           type: string
+        latestReading:
+          $ref: "#/components/schemas/MeterReading"
         schedules:
           type: array
           items:
@@ -2618,6 +2642,18 @@ components:
           description: The final value of the meter that this reading's meter replaced.
         isVoided:
           type: boolean
+    ReadingList:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MeterReading"
+        totalCount:
+          type: integer
     ReadingPage:
       type: object
       required:
@@ -4331,6 +4367,7 @@ components:
         the assignee of that job, else the active assignee of the schedule.
       type: object
       required:
+        - id
         - schedule
         - templateName
         - unitNumber
@@ -4341,6 +4378,8 @@ components:
         - expectedDate
         - assigneeName
       properties:
+        id:
+          $ref: "#/components/schemas/Id"
         schedule:
           $ref: "#/components/schemas/PmSchedule"
         templateName:

@@ -44,7 +44,7 @@ CREATE INDEX ON pm_schedules (company_id, version);
 
 -- Each schedule with its machine and the inputs of the due rule.
 CREATE VIEW pm_schedule_states AS
-SELECT schedule.*, company.time_zone,
+SELECT schedule.*,
     machine.unit_number, machine.description, machine.search_text, machine.last_meter_hours, machine.average_daily_hours,
     NOT schedule.is_archived AND machine.status <> 'retired' AS is_active,
     schedule.last_done_hours + schedule.interval_hours AS next_due_hours,

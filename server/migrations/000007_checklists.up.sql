@@ -29,7 +29,8 @@ CREATE TABLE pm_job_schedules (
 
 -- The open jobs that will reset each schedule: its own, and those of larger services that include it.
 CREATE VIEW open_pm_job_schedules AS
-SELECT job.company_id, owner.machine_id, covered.schedule_id, job.id AS job_id, covered.schedule_id = owner.id AS is_own_job
-FROM pm_schedules AS owner
-JOIN jobs AS job ON job.company_id = owner.company_id AND job.schedule_id = owner.id AND job.closed_at IS NULL
-JOIN pm_job_schedules AS covered ON covered.company_id = job.company_id AND covered.job_id = job.id;
+SELECT job.company_id, job.machine_id, covered.schedule_id, job.schedule_id AS own_schedule_id,
+    job.id, job.name, job.status, job.assignee_id, job.version
+FROM jobs AS job
+JOIN pm_job_schedules AS covered ON covered.company_id = job.company_id AND covered.job_id = job.id
+WHERE job.closed_at IS NULL AND job.schedule_id IS NOT NULL;

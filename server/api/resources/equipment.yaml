@@ -33,6 +33,27 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MachineDetail' }
         default: { $ref: '#/components/responses/Failure' }
+  /readings:
+    get:
+      operationId: listReadings
+      summary: Lists a machine's readings by page number, newest first, including voided ones.
+      x-minimum-role: dispatcher
+      parameters:
+        - {
+            name: machineId,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - { $ref: '#/components/parameters/Page' }
+        - { $ref: '#/components/parameters/PageSize' }
+      responses:
+        '200':
+          description: One page of readings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReadingList' }
+        default: { $ref: '#/components/responses/Failure' }
   /unit-numbers/next:
     get:
       operationId: getNextUnitNumber
@@ -168,6 +189,7 @@ components:
       properties:
         machine: { $ref: '#/components/schemas/Machine' }
         ownerName: { type: string }
+        latestReading: { $ref: '#/components/schemas/MeterReading' }
         schedules: { type: array, items: { $ref: '#/components/schemas/ScheduleOverview' } }
     UnitNumberSuggestion:
       type: object
@@ -203,6 +225,12 @@ components:
             description: The final value of the meter that this reading's meter replaced.,
           }
         isVoided: { type: boolean }
+    ReadingList:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MeterReading' } }
+        totalCount: { type: integer }
     ReadingPage:
       type: object
       required: [readings, nextCursor]

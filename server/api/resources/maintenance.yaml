@@ -31,7 +31,7 @@ paths:
             schema: { type: integer, minimum: 0, maximum: 3660 },
           }
         - { name: assigneeId, in: query, schema: { $ref: '#/components/schemas/Id' } }
-        - { name: isUnassigned, in: query, schema: { type: boolean } }
+        - { name: isAssigned, in: query, schema: { type: boolean } }
         - { name: sort, in: query, schema: { $ref: '#/components/schemas/ScheduleSort' } }
         - { $ref: '#/components/parameters/Order' }
         - { $ref: '#/components/parameters/Page' }
@@ -147,6 +147,7 @@ components:
       type: object
       required:
         [
+          id,
           schedule,
           templateName,
           unitNumber,
@@ -158,6 +159,7 @@ components:
           assigneeName,
         ]
       properties:
+        id: { $ref: '#/components/schemas/Id' }
         schedule: { $ref: '#/components/schemas/PmSchedule' }
         templateName: { type: string }
         unitNumber: { type: string }

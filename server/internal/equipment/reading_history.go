@@ -19,8 +19,8 @@ type readingPosition struct {
 	ID       uuid.UUID  `json:"i"`
 }
 
-// ListReadings returns the page of a machine's readings that follows cursor, newest first.
-func ListReadings(
+// ListReadingsAfter returns the page of a machine's readings that follows cursor, newest first.
+func ListReadingsAfter(
 	ctx context.Context,
 	q database.Querier,
 	actor database.Actor,
@@ -61,4 +61,22 @@ func ListReadings(
 	nextCursor, err := database.EncodeCursor(readingPosition{TakenAt: &last.TakenAt, Revision: last.Revision, ID: last.ID})
 	page.NextCursor = &nextCursor
 	return page, err
+}
+
+// ListReadings returns one numbered page of a machine's readings, newest first.
+func ListReadings(
+	ctx context.Context,
+	q database.Querier,
+	actor database.Actor,
+	params openapi.ListReadingsParams,
+) (openapi.ReadingList, error) {
+	items, totalCount, err := database.QueryPage[openapi.MeterReading](ctx, q, database.PageQuery{
+		SQL:         `SELECT ` + readingColumns + ` FROM meter_readings WHERE company_id = $1 AND machine_id = $2`,
+		Args:        []any{actor.CompanyID, params.MachineID},
+		SortColumns: []string{"taken_at", "revision", "id"},
+		Order:       new(openapi.SortOrderDesc),
+		Page:        params.Page,
+		PageSize:    params.PageSize,
+	})
+	return openapi.ReadingList{Items: items, TotalCount: totalCount}, err
 }

@@ -34,6 +34,6 @@ func LoadLatestReadings(
 		FROM unnest($2::uuid[]) AS requested_id, LATERAL (
 			SELECT `+readingColumns+` FROM meter_readings
 			WHERE company_id = $1 AND machine_id = requested_id AND NOT is_voided
-			ORDER BY taken_at DESC, revision DESC LIMIT 3
+			ORDER BY taken_at DESC, revision DESC, hours DESC LIMIT 3
 		) AS latest`, actor.CompanyID, machineIDs)
 }

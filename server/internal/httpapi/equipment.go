@@ -22,8 +22,13 @@ func (s *Server) ListMachineReadings(
 	ctx context.Context,
 	request openapi.ListMachineReadingsRequestObject,
 ) (openapi.ListMachineReadingsResponseObject, error) {
-	page, err := equipment.ListReadings(ctx, s.DB, getActor(ctx), request.ID, request.Params.Cursor)
+	page, err := equipment.ListReadingsAfter(ctx, s.DB, getActor(ctx), request.ID, request.Params.Cursor)
 	return openapi.ListMachineReadings200JSONResponse(page), err
+}
+
+func (s *Server) ListReadings(ctx context.Context, request openapi.ListReadingsRequestObject) (openapi.ListReadingsResponseObject, error) {
+	page, err := equipment.ListReadings(ctx, s.DB, getActor(ctx), request.Params)
+	return openapi.ListReadings200JSONResponse(page), err
 }
 
 func (s *Server) GetNextUnitNumber(

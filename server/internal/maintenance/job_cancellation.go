@@ -68,10 +68,8 @@ func updateOpenJobs(ctx context.Context, tx *database.CompanyTx, machineIDs ...u
 			job.due_reason = 'manual' OR `+dueReasonSQL+` IS NOT NULL AS is_needed,
 			(job.due_hours, job.due_date) IS DISTINCT FROM (next_due_hours, next_due_date) AS has_outdated_due,
 			(
-				SELECT min(including_job.name) FROM open_pm_job_schedules AS covered
-				JOIN jobs AS including_job ON including_job.company_id = covered.company_id AND including_job.id = covered.job_id
-				WHERE covered.company_id = @companyID AND covered.machine_id = schedule.machine_id
-					AND covered.schedule_id = schedule.id AND NOT is_own_job
+				SELECT min(name) FROM open_pm_job_schedules
+				WHERE company_id = @companyID AND machine_id = schedule.machine_id AND schedule_id = schedule.id AND id <> job.id
 			) AS including_job_name
 		FROM pm_schedule_states AS schedule
 		JOIN jobs AS job ON job.company_id = schedule.company_id AND job.schedule_id = schedule.id AND job.closed_at IS NULL

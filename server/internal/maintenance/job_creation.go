@@ -94,9 +94,10 @@ func planDueJobs(states scheduleStates) []plannedJob {
 // template of the same job also has appears once.
 func insertJobs(ctx context.Context, tx *database.CompanyTx, plannedJobs []plannedJob) error {
 	newJobs := make([]jobs.NewPmJob, len(plannedJobs))
-	scheduleIDs := make([]uuid.UUID, len(plannedJobs))
+	var scheduleIDs []uuid.UUID
 	for index, job := range plannedJobs {
-		newJobs[index], scheduleIDs[index] = job.NewPmJob, job.ScheduleID
+		newJobs[index] = job.NewPmJob
+		scheduleIDs = append(scheduleIDs, job.CoveredIDs...)
 	}
 	if err := jobs.InsertPmJobs(ctx, tx, newJobs); err != nil {
 		return err

@@ -25,10 +25,9 @@ const overviewSourceSQL = `
 	FROM pm_schedule_states AS schedule
 	JOIN pm_templates AS template ON template.company_id = schedule.company_id AND template.id = schedule.template_id
 	LEFT JOIN (
-		SELECT DISTINCT ON (machine_id, schedule_id) machine_id, schedule_id, job_id
-		FROM open_pm_job_schedules WHERE company_id = @companyID ORDER BY machine_id, schedule_id, is_own_job DESC
-	) AS covered ON covered.machine_id = schedule.machine_id AND covered.schedule_id = schedule.id
-	LEFT JOIN jobs AS job ON job.company_id = schedule.company_id AND job.id = covered.job_id AND job.closed_at IS NULL
+		SELECT DISTINCT ON (schedule_id) * FROM open_pm_job_schedules WHERE company_id = @companyID
+		ORDER BY schedule_id, schedule_id = own_schedule_id DESC
+	) AS job ON job.schedule_id = schedule.id
 	LEFT JOIN users AS assignee ON assignee.company_id = schedule.company_id
 		AND assignee.id = CASE WHEN job.id IS NULL THEN schedule.assignee_id ELSE job.assignee_id END AND assignee.active
 	WHERE schedule.company_id = @companyID AND NOT schedule.is_archived`
@@ -48,12 +47,12 @@ func ListUpcomingServices(
 		SQL: `SELECT schedule.id` + overviewSourceSQL + ` AND is_active
 			AND (job.id IS NOT NULL OR ` + expectedDateSQL + ` <= ` + todaySQL + ` + @withinDays::integer
 				OR @withinDays > 0 AND coalesce(average_daily_hours, 0) = 0 AND next_due_hours - last_meter_hours <= interval_hours / 10)
-			AND search_text || ' ' || template.name ILIKE ALL (@patterns)
-			AND (@assigneeID::uuid IS NULL OR assignee.id = @assigneeID) AND (NOT @isUnassigned OR assignee.id IS NULL)`,
+			AND (cardinality(@patterns::text[]) = 0 OR search_text || ' ' || template.name ILIKE ALL (@patterns))
+			AND (@assigneeID::uuid IS NULL OR assignee.id = @assigneeID) AND (@isAssigned::boolean IS NULL OR (assignee.id IS NOT NULL) = @isAssigned)`,
 		Args: []any{pgx.NamedArgs{
 			"companyID": actor.CompanyID, "now": db.Now(), "withinDays": params.WithinDays,
 			"patterns":   equipment.BuildWordPatterns(params.Search),
-			"assigneeID": params.AssigneeID, "isUnassigned": openapi.GetValue(params.IsUnassigned),
+			"assigneeID": params.AssigneeID, "isAssigned": params.IsAssigned,
 		}},
 		SortColumns: scheduleSortColumns[openapi.GetValueOr(params.Sort, openapi.ScheduleSortExpectedDate)],
 		Order:       params.Order,
@@ -71,7 +70,7 @@ func ListUpcomingServices(
 	return openapi.SchedulePage{Items: items, TotalCount: totalCount}, err
 }
 
-// GetMachineDetail returns a machine with its unarchived schedules, shortest interval first.
+// GetMachineDetail returns a machine with its latest reading and its unarchived schedules, shortest interval first.
 func GetMachineDetail(ctx context.Context, db *database.DB, actor database.Actor, id uuid.UUID) (openapi.MachineDetail, error) {
 	machine, err := equipment.GetMachine(ctx, db, actor, id)
 	if err != nil {
@@ -87,27 +86,36 @@ func GetMachineDetail(ctx context.Context, db *database.DB, actor database.Actor
 	if err != nil {
 		return openapi.MachineDetail{}, err
 	}
-	schedules, err := loadOverviews(ctx, db, actor, scheduleIDs)
-	return openapi.MachineDetail{Machine: machine.Machine, OwnerName: machine.OwnerName, Schedules: schedules}, err
+	detail := openapi.MachineDetail{Machine: machine.Machine, OwnerName: machine.OwnerName}
+	if detail.Schedules, err = loadOverviews(ctx, db, actor, scheduleIDs); err != nil {
+		return detail, err
+	}
+	readings, err := equipment.LoadLatestReadings(ctx, db, actor, []uuid.UUID{id})
+	if len(readings) > 0 {
+		detail.LatestReading = &readings[0]
+	}
+	return detail, err
 }
 
 // loadOverviews returns the unarchived schedules among ids, in that order.
 func loadOverviews(ctx context.Context, db *database.DB, actor database.Actor, ids []uuid.UUID) ([]openapi.ScheduleOverview, error) {
-	type overviewRow struct {
-		openapi.PmSchedule
-		openapi.ScheduleOverview
-	}
-	rows, err := database.QueryRecords[overviewRow](ctx, db, `
-		SELECT `+scheduleColumns+`, template.name AS template_name, unit_number, description, last_meter_hours, average_daily_hours,
+	overviews, err := database.QueryRecords[openapi.ScheduleOverview](ctx, db, `
+		SELECT schedule.id, template.name AS template_name, unit_number, description, last_meter_hours, average_daily_hours,
 			`+todaySQL+`::text AS company_date, `+expectedDateSQL+`::text AS expected_date, coalesce(assignee.name, '') AS assignee_name,
-			CASE WHEN job.id IS NOT NULL THEN json_build_object('id', job.id, 'scheduleId', job.schedule_id, 'name', job.name,
+			CASE WHEN job.id IS NOT NULL THEN json_build_object('id', job.id, 'scheduleId', job.own_schedule_id, 'name', job.name,
 				'status', job.status, 'assigneeId', job.assignee_id, 'version', job.version) END AS open_job
 		`+overviewSourceSQL+` AND schedule.id = ANY(@ids) ORDER BY array_position(@ids, schedule.id)`,
 		pgx.NamedArgs{"companyID": actor.CompanyID, "now": db.Now(), "ids": ids})
-	overviews := make([]openapi.ScheduleOverview, len(rows))
-	for index, row := range rows {
-		overviews[index] = row.ScheduleOverview
-		overviews[index].Schedule = row.PmSchedule
+	if err != nil {
+		return nil, err
+	}
+	schedules, err := LoadSchedules(ctx, db, actor, ids)
+	schedulesByID := make(map[uuid.UUID]openapi.PmSchedule, len(schedules))
+	for _, schedule := range schedules {
+		schedulesByID[schedule.ID] = schedule
+	}
+	for index, overview := range overviews {
+		overviews[index].Schedule = schedulesByID[overview.ID]
 	}
 	return overviews, err
 }

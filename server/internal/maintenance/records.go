@@ -10,10 +10,6 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-const scheduleColumns = `schedule.id, schedule.machine_id, template_id, interval_hours, interval_days, schedule.assignee_id,
-	last_done_at, last_done_hours, next_due_hours, next_due_date::text, postponed_until::text, included_schedule_ids,
-	schedule.is_archived, schedule.version`
-
 // LoadTemplates returns the templates with the given ids.
 func LoadTemplates(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.PmTemplate, error) {
 	return database.QueryRecords[openapi.PmTemplate](ctx, q, `
@@ -23,6 +19,8 @@ func LoadTemplates(ctx context.Context, q database.Querier, actor database.Actor
 
 // LoadSchedules returns the schedules with the given ids.
 func LoadSchedules(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.PmSchedule, error) {
-	return database.QueryRecords[openapi.PmSchedule](ctx, q,
-		`SELECT `+scheduleColumns+` FROM pm_schedule_states AS schedule WHERE company_id = $1 AND id = ANY($2)`, actor.CompanyID, ids)
+	return database.QueryRecords[openapi.PmSchedule](ctx, q, `
+		SELECT id, machine_id, template_id, interval_hours, interval_days, assignee_id, last_done_at, last_done_hours,
+			next_due_hours, next_due_date::text, postponed_until::text, included_schedule_ids, is_archived, version
+		FROM pm_schedule_states WHERE company_id = $1 AND id = ANY($2)`, actor.CompanyID, ids)
 }

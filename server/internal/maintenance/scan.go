@@ -13,7 +13,7 @@ import (
 )
 
 // machinesPerTx allows for two records per schedule: a created or cancelled job, and the schedule itself.
-const machinesPerTx = database.MaxRecordsPerTx / (2 * maxSchedulesPerMachine)
+const machinesPerTx = database.MaxRecordsPerTx / (2 * MaxSchedulesPerMachine)
 
 // CreateDueJobs is the hourly scan: it creates the PM jobs that are due in every company. Concurrent scans are safe.
 func CreateDueJobs(ctx context.Context, db *database.DB) error {

@@ -13,7 +13,7 @@ import (
 
 // The due rule, over the columns of pm_schedule_states at the instant @now.
 const (
-	todaySQL     = `(@now::timestamptz AT TIME ZONE time_zone)::date`
+	todaySQL     = `(SELECT (@now::timestamptz AT TIME ZONE time_zone)::date FROM companies WHERE id = @companyID)`
 	dueReasonSQL = `CASE
 		WHEN NOT is_active OR ` + todaySQL + ` < postponed_until THEN NULL
 		WHEN last_meter_hours >= next_due_hours THEN 'hours'

@@ -13,7 +13,8 @@ import (
 )
 
 const (
-	maxSchedulesPerMachine = 20
+	// MaxSchedulesPerMachine bounds the records that one reading can change.
+	MaxSchedulesPerMachine = 20
 	// lastDoneTolerance admits any time of today, because users choose a date and not an instant.
 	lastDoneTolerance = 24 * time.Hour
 )
@@ -54,7 +55,7 @@ func requireInterval(intervalHours *float64, intervalDays *int) error {
 func checkScheduleLimit(ctx context.Context, tx *database.CompanyTx, machineIDs []uuid.UUID) error {
 	exceedingIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
 		SELECT machine_id FROM pm_schedules WHERE company_id = $1 AND machine_id = ANY($2) AND NOT is_archived
-		GROUP BY machine_id HAVING count(*) > $3`, tx.CompanyID, machineIDs, maxSchedulesPerMachine)
+		GROUP BY machine_id HAVING count(*) > $3`, tx.CompanyID, machineIDs, MaxSchedulesPerMachine)
 	if err != nil || len(exceedingIDs) == 0 {
 		return err
 	}
@@ -62,7 +63,7 @@ func checkScheduleLimit(ctx context.Context, tx *database.CompanyTx, machineIDs 
 		openapi.ErrorCodeScheduleLimitReached,
 		"machine %s already has %d schedules",
 		exceedingIDs[0],
-		maxSchedulesPerMachine,
+		MaxSchedulesPerMachine,
 	)
 }
 

@@ -1,0 +1,8 @@
+import type { ComboboxItem } from '@mantine/core';
+import { MAX_PAGE_SIZE } from '../../api/requests';
+import { useApiQuery } from '../../hooks';
+
+export function useTemplateOptions(): ComboboxItem[] {
+  const { data } = useApiQuery('/templates', { query: { pageSize: MAX_PAGE_SIZE } });
+  return data?.items.map(template => ({ value: template.id, label: template.name })) ?? [];
+}
