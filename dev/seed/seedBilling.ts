@@ -16,7 +16,7 @@ export async function seedBilling(dispatcher: ApiUser): Promise<void> {
   for (const [index, job] of jobs.entries()) {
     if (job.isShopOwned && !job.hasUndecidedDamage) {
       await dispatcher.applyOperation('markJobsNonBillable', {
-        jobIds: [job.jobId],
+        jobIds: [job.id],
         billingType: 'internal',
       });
       continue;
@@ -40,7 +40,7 @@ async function issueInvoice(dispatcher: ApiUser, job: BillableJob): Promise<Invo
   const invoiceId = randomUUID();
   await dispatcher.applyOperation('draftInvoice', {
     invoiceId,
-    jobId: job.jobId,
+    jobId: job.id,
     damageDecision: job.hasUndecidedDamage ? 'repair_only' : undefined,
   });
   const { data: invoice } = await dispatcher.client.get<Invoice>(`/invoices/${invoiceId}`);

@@ -2,6 +2,7 @@
 package outbox
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"time"
@@ -72,8 +73,11 @@ func (p *Processor) decodeOperation(operation openapi.Operation) (applyFunc, err
 	if !isKnown {
 		return nil, apperror.NewField(openapi.ErrorCodeUnknownOperation, "op", "op %q is not implemented", operation.Op)
 	}
+	// runtime.BindJSONValue cannot bind a float64 of 1,000,000 or more to an integer field.
+	decoder := json.NewDecoder(bytes.NewReader(operation.Payload))
+	decoder.UseNumber()
 	var payload any
-	if err := json.Unmarshal(operation.Payload, &payload); err != nil {
+	if err := decoder.Decode(&payload); err != nil {
 		return nil, errMalformedPayload
 	}
 	if err := contract.ValidateValue(p.contract.GetPayloadSchema(operation.Op), payload); err != nil {
