@@ -5,7 +5,7 @@ export class Ledger {
   readonly addedItemTexts: string[] = [];
   readonly readingIds: string[] = [];
   readonly photoIds = new Set<string>();
-  /** Maps a labor entry's id to the minutes shown when its user stopped it, or to null before that. */
+  /** Maps a labor entry's id to the minutes shown when its user stopped it, or to null when unknown. */
   readonly laborMinutes = new Map<string, number | null>();
   /** Findings and checklist notes, except those that a user saw and typed over. */
   readonly texts = new Set<string>();

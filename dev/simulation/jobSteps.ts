@@ -10,7 +10,6 @@ import { selectChecklistNoteText, selectFindingsText } from '../../src/redux/dra
 import { selectJobPhotos } from '../../src/redux/photos/selectors';
 import { selectListedJobs, selectRunningTimer } from '../../src/redux/records/jobSelectors';
 import { changeDraft, queueDrafts, startTimer, stopTimer } from '../../src/sync/saveOperation';
-import { takePhoto } from '../../src/sync/takePhoto';
 import type { StepContext } from './step';
 
 type JobStep<JobKind extends Job> = (context: StepContext, job: JobKind) => Promise<void>;
@@ -48,7 +47,8 @@ async function toggleTimer({ phone, ledger }: StepContext, job: Job): Promise<vo
     await stopTimer(phone.session);
     const { laborEntries } = phone.view.jobs[timer.job.id]!;
     const { id, minutes } = laborEntries.find(entry => entry.id === timer.entry.id)!;
-    ledger.laborMinutes.set(id, minutes);
+    // A clock that was set back past the start gives no duration to compare.
+    ledger.laborMinutes.set(id, minutes > 0 ? minutes : null);
   } else {
     await startTimer(phone.session, job.id);
     ledger.laborMinutes.set(selectRunningTimer(phone.state)!.entry.id, null);
@@ -86,13 +86,8 @@ async function recordReading({ phone, ledger, random }: StepContext, job: Job): 
 }
 
 async function addPhoto({ phone, ledger, random }: StepContext, job: Job): Promise<void> {
-  await takePhoto(phone.session, {
-    jobId: job.id,
-    jobType: job.type,
-    checklistItemId: job.type === 'pm' ? random.drawItem(job.checklist).id : null,
-    isDamage: false,
-  });
-  ledger.photoIds.add(Object.keys(phone.state.photos.uploads).at(-1)!);
+  const checklistItemId = job.type === 'pm' ? random.drawItem(job.checklist).id : null;
+  ledger.photoIds.add(await phone.takePhoto(job, checklistItemId));
 }
 
 async function removePhoto({ phone, ledger }: StepContext, job: Job): Promise<void> {

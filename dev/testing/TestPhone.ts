@@ -2,12 +2,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { OperationPayload } from '../../src/api/outbox';
 import type { Credentials } from '../../src/api/schema';
 import type { OperationContent, PhoneOperationName } from '../../src/domain/applyOperation';
+import type { Job } from '../../src/domain/jobs';
 import type { Records } from '../../src/domain/records';
 import { selectView } from '../../src/redux/records/view';
 import type { RootState } from '../../src/redux/rootReducer';
 import { createAppRuntime, type AppRuntime } from '../../src/sync/appRuntime';
 import { saveOperation } from '../../src/sync/saveOperation';
 import type { UserSession } from '../../src/sync/session';
+import { takePhoto } from '../../src/sync/takePhoto';
 import { createFakeDevice, type FakeDevice } from '../standIns/fakeDevice';
 import { FaultProxy } from './FaultProxy';
 import { getTestServerUrl } from './testShop';
@@ -61,6 +63,23 @@ export class TestPhone {
     payload: OperationPayload<Name>,
   ): Promise<void> {
     return saveOperation(this.session, { op, payload } as OperationContent);
+  }
+
+  /** Resolves to the new photo's id. */
+  async takePhoto(job: Job, checklistItemId: string | null = null): Promise<string> {
+    const target = { jobId: job.id, jobType: job.type, checklistItemId, isDamage: false };
+    await takePhoto(this.session, target);
+    return Object.keys(this.state.photos.uploads).at(-1)!;
+  }
+
+  waitForUploads(): Promise<void> {
+    return waitUntil(() => Object.keys(this.state.photos.uploads).length === 0);
+  }
+
+  async hasStoredText(text: string): Promise<boolean> {
+    const { storage } = this.device;
+    const entries = await storage.getMany(await storage.getAllKeys());
+    return Object.values(entries).some(value => value?.includes(text));
   }
 
   syncRecords(): Promise<void> {

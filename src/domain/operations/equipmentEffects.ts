@@ -1,4 +1,5 @@
 import type { Machine, MeterReading } from '../../api/schema';
+import { isJobOpen } from '../jobs';
 import { roundDecimal } from '../numbers';
 import { sortNewestFirst } from '../ordering';
 import { hasItem, indexById, listItems, removeItem, upsertItem, type Records } from '../records';
@@ -25,7 +26,9 @@ export const equipmentEffects = {
       createdAt: performedAt,
       version: 0,
     };
-    return records.machines[machine.id] ? {} : { machines: indexById([machine]) };
+    return records.machines[machine.id]
+      ? {}
+      : { machines: indexById([machine]), readings: { [machine.id]: [] } };
   },
 
   updateMachine: ({ machineId, ...patch }, { records }) => {
@@ -52,7 +55,7 @@ export const equipmentEffects = {
     const fields = { id, machineId, hours: newHours, sourceJobId: null };
     return {
       ...addReading({ ...fields, replacedMeterHours: oldHours }, context),
-      ...shiftSchedules(context.records, machineId, newHours - oldHours),
+      ...shiftDueHours(context.records, machineId, newHours - oldHours),
     };
   },
 } satisfies Effects;
@@ -85,8 +88,8 @@ function setReadings(records: Records, machineId: string, readings: MeterReading
   };
 }
 
-/** Moves the hour baselines of the machine's schedules, which preserves their remaining hours. */
-function shiftSchedules(records: Records, machineId: string, offsetHours: number): RecordChanges {
+/** Moves the due hours of the machine's schedules and open PM jobs, which preserves their remaining hours. */
+function shiftDueHours(records: Records, machineId: string, offsetHours: number): RecordChanges {
   const shiftHours = (hours: number | null): number | null =>
     hours === null ? null : roundDecimal(hours + offsetHours);
   const schedules = listItems(records.schedules)
@@ -96,5 +99,9 @@ function shiftSchedules(records: Records, machineId: string, offsetHours: number
       lastDoneHours: shiftHours(schedule.lastDoneHours),
       nextDueHours: shiftHours(schedule.nextDueHours),
     }));
-  return { schedules: indexById(schedules) };
+  const pmJobs = listItems(records.jobs)
+    .filter(job => job.type === 'pm')
+    .filter(job => job.machineId === machineId && isJobOpen(job))
+    .map(job => ({ ...job, dueHours: shiftHours(job.dueHours) }));
+  return { schedules: indexById(schedules), jobs: indexById(pmJobs) };
 }
