@@ -10,17 +10,14 @@ export class FileCamera extends FakeCamera {
 }
 
 function chooseImageFile(): Promise<File | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.hidden = true;
-  // A detached input can be garbage-collected while its dialog is open.
-  document.body.append(input);
-  return new Promise<File | undefined>(resolve => {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/*';
     input.onchange = () => resolve(input.files?.[0]);
     input.oncancel = () => resolve(undefined);
     input.click();
-  }).finally(() => input.remove());
+  });
 }
 
 function compressImage(image: ImageBitmap): string {

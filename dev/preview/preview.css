@@ -44,6 +44,7 @@ body {
   color: white;
   font: 15px system-ui;
   text-align: left;
+  white-space: pre-line;
 }
 
 #root:has(iframe) {
