@@ -6,7 +6,7 @@ paths:
       description: |
         The client sends PushClientMessage and receives PushServerMessage. Its first message is
         `authenticate`, which the server answers with `ready`. The server closes with code 4401 for an
-        invalid access token and 4403 for an inactive account, also when either occurs later. The client sends
+        invalid access token or a changed role, and 4403 for an inactive account. The client sends
         `ping` every 25 seconds; the server closes a socket that is silent for 70.
 
         A phone sends `register` on every connection, and then receives its unacknowledged notifications.

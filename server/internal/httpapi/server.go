@@ -2,12 +2,13 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"wrenchline/server/internal/accounts"
@@ -49,9 +50,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 	if err := router.SetTrustedProxies(server.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	compressResponse := gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes),
-		gzip.WithExcludedPaths([]string{"/photos", "/push"}))
-	router.Use(server.logRequest, server.measureRequest, compressResponse, recoverPanic, setSecurityHeaders)
+	router.Use(server.logRequest, server.measureRequest, recoverPanic, setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, apperror.New(openapi.ErrorCodeNotFound, "no route matches the method and path"))
 	})
@@ -65,5 +64,11 @@ func NewRouter(server *Server) (http.Handler, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeDecodingError(c, err) },
 	})
 	server.registerOfficeRoutes(router)
-	return router, nil
+
+	compressResponses, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return compressResponses(router), nil
 }

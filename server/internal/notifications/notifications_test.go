@@ -47,9 +47,9 @@ func TestOfficeChangesNotifyTheAssignee(t *testing.T) {
 		expectedKind  openapi.NotificationKind
 		expectedTitle string
 	}{
-		{"updateCall", apitest.Object{"priority": "urgent"}, "update", "Urgent call #1 updated"},
-		{"holdCall", apitest.Object{"reason": "Waiting for parts"}, "hold", "Call #1 put on hold"},
-		{"cancelJob", apitest.Object{"reason": "Unit returned"}, "cancellation", "Call #1 cancelled"},
+		{"updateCall", apitest.Object{"priority": "urgent"}, "update", "Urgent call 1 updated"},
+		{"holdCall", apitest.Object{"reason": "Waiting for parts"}, "hold", "Call 1 put on hold"},
+		{"cancelJob", apitest.Object{"reason": "Unit returned"}, "cancellation", "Call 1 cancelled"},
 	} {
 		t.Run(test.op, func(t *testing.T) {
 			shop := apitest.NewShop(t)
@@ -71,7 +71,7 @@ func TestFormerAssigneeIsNotified(t *testing.T) {
 
 	shop.Dispatcher.ApplyOperation("assignJob", apitest.Object{"jobId": call.ID, "assigneeId": nil})
 
-	require.Equal(t, "Call #1 is no longer assigned to you", listNotifications(t, shop, "reassignment")[0].Title)
+	require.Equal(t, "Call 1 is no longer assigned to you", listNotifications(t, shop, "reassignment")[0].Title)
 }
 
 func TestUserIsNotNotifiedOfTheirOwnAction(t *testing.T) {
@@ -118,7 +118,7 @@ func TestUnacknowledgedAssignmentIsEmailedAfterThirtySeconds(t *testing.T) {
 	messages := queueEmailsAfter(t, shop, time.Second)
 
 	require.Equal(t, *shop.Technician.Email, messages[0].To)
-	require.Equal(t, "Call #1 assigned to you", messages[0].Subject)
+	require.Equal(t, "Call 1 assigned to you", messages[0].Subject)
 }
 
 func TestNotificationIsEmailedOnce(t *testing.T) {

@@ -63,9 +63,9 @@ func (j jobSummary) formatReference() string {
 	case j.Type == openapi.JobTypePm:
 		return j.Name
 	case j.IsUrgent:
-		return fmt.Sprintf("Urgent call #%d", j.Number)
+		return fmt.Sprintf("Urgent call %d", j.Number)
 	default:
-		return fmt.Sprintf("Call #%d", j.Number)
+		return fmt.Sprintf("Call %d", j.Number)
 	}
 }
 

@@ -24,7 +24,7 @@ func TestAssignmentReachesAPhoneOnAnotherProcess(t *testing.T) {
 	actual := socket.ReadNotification()
 	require.Equal(t, openapi.Notification{
 		ID: actual.ID, Kind: "assignment", JobID: call.ID, JobType: "call", CreatedAt: shop.Clock.Now(),
-		Title: "Call #1 assigned to you",
+		Title: "Call 1 assigned to you",
 		Body:  "U-104 45 ft articulating boom lift · Harbor Paving\nBoom will not extend",
 	}, actual)
 }

@@ -23,6 +23,9 @@ const (
 var (
 	errDisconnected   = errors.New("connection is closed or timed out")
 	errInvalidMessage = errors.New("message is not a PushClientMessage")
+	// errTokenRevoked asks for a reconnection, not for a refresh: the client that is changing its
+	// password has yet to receive the new refresh token, and the old one would sign it out.
+	errTokenRevoked = errors.New("access token was revoked after the socket opened")
 )
 
 // signal is a flag that the writer receives from. Raising it twice has the effect of raising it once,
@@ -103,7 +106,7 @@ func getCloseCode(cause error) int {
 		return closeCodeAccountInactive
 	case errors.Is(cause, errInvalidMessage):
 		return websocket.ClosePolicyViolation
-	case errors.Is(cause, errDisconnected), errors.Is(cause, context.Canceled):
+	case errors.Is(cause, errDisconnected), errors.Is(cause, errTokenRevoked), errors.Is(cause, context.Canceled):
 		return websocket.CloseGoingAway
 	default:
 		return websocket.CloseInternalServerErr

@@ -44,6 +44,9 @@ func (s *socket) writeMessages(ctx context.Context) error {
 // checkAccount fails after a role change too, because the registry indexes sockets by role.
 func (s *socket) checkAccount(ctx context.Context) error {
 	actor, err := s.hub.authenticator.RecheckToken(ctx, s.accessToken)
+	if apperror.HasCode(err, openapi.ErrorCodeUnauthorized) {
+		return errTokenRevoked
+	}
 	if err == nil && actor.Role != s.actor.Role {
 		return apperror.New(openapi.ErrorCodeUnauthorized, "role changed from %s to %s", s.actor.Role, actor.Role)
 	}

@@ -53,7 +53,7 @@ func TestTwoWorkersEmailAnUnacknowledgedAssignmentOnce(t *testing.T) {
 	startMailWorker(t, shop, relay)
 	startMailWorker(t, shop, relay)
 
-	require.Equal(t, "Call #1 assigned to you", relay.ReceiveMessage().Header.Get("Subject"))
+	require.Equal(t, "Call 1 assigned to you", relay.ReceiveMessage().Header.Get("Subject"))
 	shop.WaitUntil(`NOT EXISTS (SELECT FROM mail_messages)`)
 	require.Zero(t, relay.CountMessages())
 }

@@ -1,0 +1,44 @@
+import { Button, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { Form } from '../../../components';
+import { createConfirmationValidator, validatePassword } from '../passwordRules';
+import { NewPasswordFields } from './NewPasswordFields';
+
+interface Props {
+  email: string;
+  onSubmit(password: string): Promise<unknown>;
+}
+
+export function SetPasswordForm({ email, onSubmit }: Props): ReactNode {
+  const form = useForm({
+    initialValues: { password: '', confirmation: '' },
+    validate: { password: validatePassword, confirmation: createConfirmationValidator('password') },
+  });
+
+  return (
+    <Form
+      form={form}
+      onSubmit={values => onSubmit(values.password)}
+      footer={
+        <Button type="submit" size="lg" loading={form.submitting}>
+          Save password
+        </Button>
+      }
+    >
+      <TextInput
+        label="Email"
+        size="md"
+        variant="unstyled"
+        autoComplete="username"
+        readOnly
+        value={email}
+      />
+      <NewPasswordFields
+        size="md"
+        password={form.getInputProps('password')}
+        confirmation={form.getInputProps('confirmation')}
+      />
+    </Form>
+  );
+}
