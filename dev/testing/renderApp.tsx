@@ -1,0 +1,78 @@
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import App from '../../App';
+import type { Credentials } from '../../src/api/schema';
+import { createFakeDevice } from '../standIns/fakeDevice';
+import { createFakeServices } from '../standIns/fakeServices';
+import { TestPhone } from './TestPhone';
+
+type AccessibleName = string | RegExp;
+
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+const runningPhones: TestPhone[] = [];
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The sync loop updates the store whenever the server answers, which no act() scope can cover.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(() => Promise.all(runningPhones.splice(0).map(phone => phone.stopPhone())));
+
+/** Signs `user` in on a new phone, waits for the first sync, and renders the app. */
+export async function renderApp(
+  user: Credentials,
+  device = createFakeDevice(),
+): Promise<TestPhone> {
+  const phone = await TestPhone.startPhone(user, device);
+  runningPhones.push(phone);
+  mountApp(phone);
+  return phone;
+}
+
+/** Ends the app's process, runs `whileClosed`, and starts the app again. */
+export async function restartApp(phone: TestPhone, whileClosed?: () => void): Promise<void> {
+  screen.unmount();
+  whileClosed?.();
+  await phone.restartApp();
+  mountApp(phone);
+}
+
+export async function pressControl(
+  role: 'button' | 'radio' | 'switch' | 'tab',
+  name: AccessibleName,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: AccessibleName): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function enterText(label: AccessibleName, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Answers the open scanner with `code`. */
+export async function scanBarcode(code: string): Promise<void> {
+  fireEvent(await screen.findByLabelText('Barcode'), 'submitEditing', {
+    nativeEvent: { text: code },
+  });
+}
+
+export function waitUntilHidden(text: AccessibleName): Promise<void> {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
+function mountApp({ runtime, device }: TestPhone): void {
+  render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App runtime={{ ...runtime, services: createFakeServices(device) }} />
+    </SafeAreaProvider>,
+  );
+}

@@ -1,0 +1,126 @@
+import { expect } from '@playwright/test';
+import { createCallFixture, fetchMachineCalls } from '../../dev/testing/callFixtures';
+import { createMachine, createTestShop } from '../../dev/testing/testShop';
+import { takePhoto, test } from '../support/phone';
+
+const FINDINGS = 'Replaced the holding valve.';
+
+function pressButton(phone, name) {
+  return phone.getByRole('button', { name, exact: true }).click();
+}
+
+function enterText(phone, name, text) {
+  return phone.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+async function submitNewCall(phone) {
+  await pressButton(phone, 'New Call');
+  await enterText(phone, 'Unit number or serial', 'u-104');
+  await enterText(phone, 'Customer', 'Ridgeway Builders');
+  await enterText(phone, 'Complaint', 'Boom drifts down under load.');
+  await pressButton(phone, 'Technician: Unassigned');
+  await phone.getByRole('radio', { name: 'Marco Ortiz' }).click();
+  await pressButton(phone, 'Save call');
+}
+
+async function addPart(phone, name) {
+  await pressButton(phone, 'Parts, Add');
+  await enterText(phone, 'Part or fluid', name);
+  await pressButton(phone, 'Save part');
+}
+
+test('a dispatcher sees the call that a technician timed and completed', async ({ openPhone }) => {
+  const shop = await createTestShop();
+  await createMachine(shop);
+  const dispatcherPhone = await openPhone(shop.dispatcher);
+  const technicianPhone = await openPhone(shop.technician);
+
+  await submitNewCall(dispatcherPhone);
+  await expect(dispatcherPhone.getByText(/^Reached the phone/)).toBeVisible();
+
+  await pressButton(technicianPhone, /^Call 1/);
+  await pressButton(technicianPhone, 'Start timer');
+  await enterText(technicianPhone, 'Findings', FINDINGS);
+  await pressButton(technicianPhone, 'Stop timer');
+  await expect(technicianPhone.getByText('1 min logged')).toBeVisible();
+  await pressButton(technicianPhone, 'Complete');
+
+  await pressButton(dispatcherPhone, 'Recently closed, 1');
+  await pressButton(dispatcherPhone, /^Call 1 Completed/);
+  await expect(dispatcherPhone.getByText(FINDINGS)).toBeVisible();
+  await expect(dispatcherPhone.getByRole('button', { name: 'Labor, 1 min' })).toBeVisible();
+});
+
+test('a call created and completed offline reaches the server whole', async ({ openPhone }) => {
+  const shop = await createTestShop();
+  const machine = await createMachine(shop);
+  const phone = await openPhone(shop.technician);
+  await expect(phone.getByText('No work assigned')).toBeVisible();
+  await phone.context().setOffline(true);
+
+  await submitNewCall(phone);
+  await pressButton(phone, /^Number pending/);
+  await pressButton(phone, 'Start timer');
+  await enterText(phone, 'Findings', FINDINGS);
+  await addPart(phone, 'Holding valve');
+  await pressButton(phone, 'Photos, Add');
+  await takePhoto(phone.getByRole('button', { name: 'Take photo' }));
+  await expect(phone.getByRole('button', { name: 'Photo 1: Pending' })).toBeVisible();
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Complete');
+  await pressButton(phone, 'Stop timer and complete');
+  await expect(phone.getByRole('button', { name: /unsynced/ })).toBeVisible();
+  await phone.context().setOffline(false);
+
+  await expect
+    .poll(() => fetchMachineCalls(shop, machine))
+    .toMatchObject([
+      {
+        status: 'completed',
+        findings: FINDINGS,
+        laborEntries: [{ endAt: expect.any(String) }],
+        parts: [{ name: 'Holding valve' }],
+        photos: [{ isDamage: false }],
+      },
+    ]);
+});
+
+test('a customer signs a call', async ({ openPhone }) => {
+  const { shop, fetchCall } = await createCallFixture();
+  const phone = await openPhone(shop.technician);
+  await pressButton(phone, /^Call 1/);
+  await pressButton(phone, 'Customer sign-off, Optional');
+
+  await enterText(phone, 'Signed by', 'Sam Lee');
+  const signaturePad = phone.getByRole('img', { name: /signature/i });
+  await signaturePad.dragTo(signaturePad, {
+    sourcePosition: { x: 40, y: 40 },
+    targetPosition: { x: 200, y: 90 },
+    steps: 5,
+  });
+  await pressButton(phone, 'Save signature');
+
+  await expect
+    .poll(fetchCall)
+    .toMatchObject({ signature: { signerName: 'Sam Lee', path: expect.stringMatching(/^M.* L/) } });
+});
+
+test('a long part name leaves its quantity and Remove on a narrow screen', async ({
+  openPhone,
+}) => {
+  const { shop } = await createCallFixture();
+  const phone = await openPhone(shop.technician, { viewport: { width: 320, height: 640 } });
+  await pressButton(phone, /^Call 1/);
+  await addPart(phone, 'W'.repeat(80));
+  await pressButton(phone, /^Parts, 1/);
+
+  // The browser has no font scale, so this applies the largest size that the app allows.
+  await phone.addStyleTag({
+    content: '[dir] { font-size: 32px !important; line-height: 44px !important; }',
+  });
+
+  for (const element of [phone.getByText('1 ea'), phone.getByRole('button', { name: /^Remove/ })]) {
+    await element.scrollIntoViewIfNeeded();
+    await expect(element).toBeInViewport({ ratio: 1 });
+  }
+});
