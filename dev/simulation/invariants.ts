@@ -1,27 +1,29 @@
 import assert from 'node:assert/strict';
 import { fetchReadingPage } from '../../src/api/machineHistory';
-import type { Changes } from '../../src/api/schema';
 import { fetchSyncPage } from '../../src/api/sync';
-import { isJobInScope, type Job } from '../../src/domain/jobs';
+import { isJobInScope } from '../../src/domain/jobs';
 import { indexById } from '../../src/domain/records';
+import { pageReceived } from '../../src/redux/actions';
 import { selectListedJobs } from '../../src/redux/records/jobSelectors';
+import { recordsReducer } from '../../src/redux/records/slice';
 import type { ApiUser } from '../api/apiUser';
 import type { TestPhone } from '../testing/TestPhone';
 import type { Ledger } from './Ledger';
 
 /** Asserts that the phone shows what a first pull by its user returns. */
 export async function assertConvergence(phone: TestPhone, user: ApiUser): Promise<void> {
-  const { changes } = await fetchSyncPage(user.client, null);
+  const page = await fetchSyncPage(user.client, null);
+  const expected = recordsReducer(undefined, pageReceived({ page, isFirstPage: true }));
   const jobs = selectListedJobs(phone.state).filter(job => isJobInScope(job, user, Date.now()));
-  assert.deepEqual(indexById(jobs), indexById(listJobs(changes)));
-  assert.deepEqual(phone.view.machines, indexById(changes.machines));
-  assert.deepEqual(phone.view.schedules, indexById(changes.schedules));
+  assert.deepEqual(indexById(jobs), expected.jobs);
+  assert.deepEqual(phone.view.machines, expected.machines);
+  assert.deepEqual(phone.view.schedules, expected.schedules);
 }
 
 /** Asserts that the server holds each saved item exactly once, and no item that was not saved. */
 export async function assertLedger(ledger: Ledger, dispatcher: ApiUser): Promise<void> {
   const { changes } = await fetchSyncPage(dispatcher.client, null);
-  const jobs = listJobs(changes);
+  const jobs = [...changes.calls, ...changes.pmJobs];
   const laborEntries = jobs.flatMap(job => job.laborEntries);
   const checklistItems = changes.pmJobs.flatMap(job => job.checklist);
   const readingPages = await Promise.all(
@@ -53,8 +55,4 @@ export async function assertLedger(ledger: Ledger, dispatcher: ApiUser): Promise
     const count = storedTexts.filter(storedText => storedText.includes(text)).length;
     assert.equal(count, 1, `${text} is stored ${count} times, expected 1`);
   }
-}
-
-function listJobs({ calls, pmJobs }: Changes): Job[] {
-  return [...calls, ...pmJobs];
 }

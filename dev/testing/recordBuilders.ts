@@ -3,7 +3,7 @@ import type { OperationPayload } from '../../src/api/outbox';
 import type { Machine, PmJob, ServiceCall, User } from '../../src/api/schema';
 import type { PhoneOperation, PhoneOperationName } from '../../src/domain/applyOperation';
 import { createJobFields } from '../../src/domain/operations/jobTransitions';
-import { EMPTY_RECORDS } from '../../src/domain/records';
+import { EMPTY_RECORDS, type StoredMachine } from '../../src/domain/records';
 
 // These build records in memory, for tests that need no server.
 
@@ -18,7 +18,7 @@ export const TECHNICIAN: User = {
   version: 1,
 };
 
-export function buildMachine(fields: Partial<Machine> = {}): Machine {
+export function buildMachine(fields: Partial<Machine> = {}): StoredMachine {
   return {
     id: randomUUID(),
     companyId: TECHNICIAN.companyId,
@@ -31,6 +31,7 @@ export function buildMachine(fields: Partial<Machine> = {}): Machine {
     status: 'in_service',
     ownerCustomerId: null,
     lastMeterHours: null,
+    latestReadings: [],
     averageDailyHours: null,
     createdAt: CREATED_AT,
     version: 1,

@@ -11,13 +11,16 @@ import type { Job } from './jobs';
 
 export type Collection<Item> = Record<string, Item | undefined>;
 
+export interface StoredMachine extends Machine {
+  /** Unvoided, and newest first. */
+  latestReadings: MeterReading[];
+}
+
 /** The synced collections, each keyed by record id. */
 export interface Records {
   users: Collection<User>;
   customers: Collection<Customer>;
-  machines: Collection<Machine>;
-  /** The latest unvoided readings, newest first, keyed by machine id. */
-  readings: Collection<MeterReading[]>;
+  machines: Collection<StoredMachine>;
   schedules: Collection<PmSchedule>;
   templates: Collection<PmTemplate>;
   catalogParts: Collection<CatalogPart>;
@@ -28,7 +31,6 @@ export const EMPTY_RECORDS: Records = {
   users: {},
   customers: {},
   machines: {},
-  readings: {},
   schedules: {},
   templates: {},
   catalogParts: {},

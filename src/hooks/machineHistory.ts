@@ -27,7 +27,8 @@ export function useMachineReadings(machineId: string): Paging & { readings: Mete
   const paging = usePaging('readings', machineId);
   // Sync carries only the latest readings, and omits voided ones.
   useEffect(
-    () => watchState(store, state => [state.records.readings[machineId]], paging.reloadPages),
+    () =>
+      watchState(store, state => [state.records.machines[machineId]?.version], paging.reloadPages),
     [store, machineId, paging.reloadPages],
   );
   return { ...paging, readings: useAppSelector(state => selectMachineReadings(state, machineId)) };

@@ -28,7 +28,7 @@ export function useMachines(): Machine[] {
 }
 
 export function useLatestReading(machineId: string): MeterReading | undefined {
-  return useAppSelector(state => selectView(state).readings[machineId]?.[0]);
+  return useAppSelector(state => selectView(state).machines[machineId]?.latestReadings[0]);
 }
 
 export function useUser(userId: string | null): User | undefined {

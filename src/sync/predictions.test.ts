@@ -10,16 +10,14 @@ const SERVER_FIELD_PATTERN =
   /^(version|number|updatedAt|deliveredAt|averageDailyHours|postponedUntil)$/;
 const TIME_FIELD_PATTERN = /(At|Date)$/;
 
-function normalizeRecords({ jobs, machines, readings, schedules, templates }) {
+function normalizeRecords({ jobs, machines, schedules, templates }) {
   const normalizeField = (name, value) => {
     if (SERVER_FIELD_PATTERN.test(name)) {
       return undefined;
     }
     return TIME_FIELD_PATTERN.test(name) ? value !== null : value;
   };
-  return JSON.parse(
-    JSON.stringify({ jobs, machines, readings, schedules, templates }, normalizeField),
-  );
+  return JSON.parse(JSON.stringify({ jobs, machines, schedules, templates }, normalizeField));
 }
 
 /** A dispatcher's phone with a machine-down call and a PM job on different machines. */

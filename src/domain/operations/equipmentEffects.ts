@@ -1,8 +1,16 @@
-import type { Machine, MeterReading } from '../../api/schema';
+import type { MeterReading } from '../../api/schema';
 import { isJobOpen } from '../jobs';
 import { roundDecimal } from '../numbers';
 import { sortNewestFirst } from '../ordering';
-import { hasItem, indexById, listItems, removeItem, upsertItem, type Records } from '../records';
+import {
+  hasItem,
+  indexById,
+  listItems,
+  removeItem,
+  upsertItem,
+  type Records,
+  type StoredMachine,
+} from '../records';
 import {
   applyPatch,
   updateJob,
@@ -15,20 +23,19 @@ type ReadingFields = Omit<MeterReading, 'takenAt' | 'byUserId' | 'isVoided'>;
 
 export const equipmentEffects = {
   createMachine: (payload, { records, actor, performedAt }) => {
-    const machine: Machine = {
+    const machine: StoredMachine = {
       ...payload,
       companyId: actor.companyId,
       year: payload.year ?? null,
       ownerCustomerId: payload.ownerCustomerId ?? null,
       status: 'in_service',
       lastMeterHours: null,
+      latestReadings: [],
       averageDailyHours: null,
       createdAt: performedAt,
       version: 0,
     };
-    return records.machines[machine.id]
-      ? {}
-      : { machines: indexById([machine]), readings: { [machine.id]: [] } };
+    return records.machines[machine.id] ? {} : { machines: indexById([machine]) };
   },
 
   updateMachine: ({ machineId, ...patch }, { records }) => {
@@ -40,16 +47,18 @@ export const equipmentEffects = {
     addReading({ ...fields, sourceJobId, replacedMeterHours: null }, context),
 
   voidReading: ({ readingId }, { records }) => {
-    const readings = listItems(records.readings).find(latest => hasItem(latest, readingId));
+    const machine = listItems(records.machines).find(({ latestReadings }) =>
+      hasItem(latestReadings, readingId),
+    );
     const job = listItems(records.jobs).find(candidate => hasItem(candidate.readings, readingId));
     return {
-      ...(readings && setReadings(records, readings[0].machineId, removeItem(readings, readingId))),
+      ...(machine && setReadings(machine, removeItem(machine.latestReadings, readingId))),
       ...(job && { jobs: indexById([{ ...job, readings: removeItem(job.readings, readingId) }]) }),
     };
   },
 
   replaceMeter: ({ id, machineId, oldHours, newHours }, context) => {
-    if (hasItem(context.records.readings[machineId] ?? [], id)) {
+    if (hasItem(context.records.machines[machineId]?.latestReadings ?? [], id)) {
       return {};
     }
     const fields = { id, machineId, hours: newHours, sourceJobId: null };
@@ -65,10 +74,10 @@ function addReading(
   { records, actor, performedAt }: OperationContext,
 ): RecordChanges {
   const reading = { ...fields, takenAt: performedAt, byUserId: actor.id, isVoided: false };
-  const otherReadings = removeItem(records.readings[reading.machineId] ?? [], reading.id);
-  const readings = sortNewestFirst([reading, ...otherReadings], ({ takenAt }) => takenAt);
+  const machine = records.machines[reading.machineId];
   return {
-    ...setReadings(records, reading.machineId, readings),
+    ...(machine &&
+      setReadings(machine, [reading, ...removeItem(machine.latestReadings, reading.id)])),
     ...(reading.sourceJobId !== null &&
       updateJob(records, reading.sourceJobId, job => ({
         ...job,
@@ -77,15 +86,10 @@ function addReading(
   };
 }
 
-function setReadings(records: Records, machineId: string, readings: MeterReading[]): RecordChanges {
-  const machine = records.machines[machineId];
-  if (!machine) {
-    return {};
-  }
-  return {
-    readings: { [machineId]: readings },
-    machines: { [machineId]: { ...machine, lastMeterHours: readings.at(0)?.hours ?? null } },
-  };
+function setReadings(machine: StoredMachine, readings: MeterReading[]): RecordChanges {
+  const latestReadings = sortNewestFirst(readings, reading => reading.takenAt);
+  const lastMeterHours = latestReadings.at(0)?.hours ?? null;
+  return { machines: indexById([{ ...machine, latestReadings, lastMeterHours }]) };
 }
 
 /** Moves the due hours of the machine's schedules and open PM jobs, which preserves their remaining hours. */

@@ -22,7 +22,7 @@ export const selectMachineJobs = createSelector(
 /** Selects a machine's synced and fetched readings, newest first, including voided ones. */
 export const selectMachineReadings = createSelector(
   [
-    (state: RootState, machineId: string) => selectView(state).readings[machineId],
+    (state: RootState, machineId: string) => selectView(state).machines[machineId]?.latestReadings,
     (state: RootState, machineId: string) => state.history.readings[machineId]?.items,
     selectOperations,
   ],

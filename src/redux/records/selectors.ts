@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { User } from '../../api/schema';
+import { applyOperations } from '../../domain/applyOperation';
 import { sortByText } from '../../domain/ordering';
-import { listItems, type Collection } from '../../domain/records';
+import { EMPTY_RECORDS, listItems, type Collection } from '../../domain/records';
+import { selectOperations } from '../outbox/selectors';
 import type { RootState } from '../rootReducer';
 import { selectView } from './view';
 
@@ -9,9 +12,32 @@ export function selectCurrentUser(state: RootState): User {
   return state.records.users[state.user.id] ?? state.user;
 }
 
+const selectMachineEdits = createSelector(
+  [selectOperations],
+  operations => operations.filter(({ op }) => op === 'createMachine' || op === 'updateMachine'),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+// Sorting thousands of machines takes longer than a frame, so a reading or a status change reuses the order.
+const selectMachineOrder = createSelector(
+  [
+    (state: RootState) => state.records.machines,
+    selectMachineEdits,
+    (state: RootState) => state.user,
+  ],
+  (serverMachines, edits, user) => {
+    const { machines } = applyOperations(
+      { ...EMPTY_RECORDS, machines: serverMachines },
+      edits,
+      user,
+    );
+    return sortByText(listItems(machines), machine => machine.unitNumber);
+  },
+);
+
 export const selectMachines = createSelector(
-  [(state: RootState) => selectView(state).machines],
-  machines => sortByText(listItems(machines), machine => machine.unitNumber),
+  [selectMachineOrder, (state: RootState) => selectView(state).machines],
+  (sortedMachines, machines) => sortedMachines.map(machine => machines[machine.id] ?? machine),
 );
 
 export const selectTechnicians = createSelector(

@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Changes, Company, MeterReading } from '../../api/schema';
+import type { Changes, Company } from '../../api/schema';
 import { sortNewestFirst } from '../../domain/ordering';
 import {
   EMPTY_RECORDS,
@@ -7,6 +7,7 @@ import {
   listItems,
   type Collection,
   type Records,
+  type StoredMachine,
 } from '../../domain/records';
 import { operationSettled, pageReceived, signedOut } from '../actions';
 
@@ -55,8 +56,7 @@ function mergeChanges(state: RecordsState, changes: Changes): RecordsState {
     company: company ?? state.company,
     users: mergeCollection(state.users, indexById(changes.users)),
     customers: mergeCollection(state.customers, indexById(changes.customers)),
-    machines: mergeCollection(state.machines, indexById(changes.machines)),
-    readings: mergeCollection(state.readings, groupReadings(changes)),
+    machines: mergeCollection(state.machines, indexMachines(changes)),
     schedules: mergeCollection(state.schedules, indexById(changes.schedules)),
     templates: mergeCollection(state.templates, indexById(changes.templates)),
     catalogParts: mergeCollection(state.catalogParts, indexById(changes.catalogParts)),
@@ -72,12 +72,14 @@ function mergeCollection<Item>(
   return Object.keys(received).length === 0 ? stored : { ...stored, ...received };
 }
 
-function groupReadings({ machines, readings }: Changes): Collection<MeterReading[]> {
-  const groups: Collection<MeterReading[]> = Object.fromEntries(machines.map(({ id }) => [id, []]));
+function indexMachines({ machines, readings }: Changes): Collection<StoredMachine> {
+  const storedMachines = indexById<StoredMachine>(
+    machines.map(machine => ({ ...machine, latestReadings: [] })),
+  );
   for (const reading of sortNewestFirst(readings, ({ takenAt }) => takenAt)) {
-    groups[reading.machineId]?.push(reading);
+    storedMachines[reading.machineId]?.latestReadings.push(reading);
   }
-  return groups;
+  return storedMachines;
 }
 
 function deleteJobs(state: RecordsState, jobIds: Set<string>): RecordsState {
