@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { test as baseTest, type Page } from '@playwright/test';
+import { createMachine, createTestShop, type TestShop } from '../../dev/testing/testShop';
+import type { Machine } from '../../src/api/schema';
+import type { Job } from '../../src/domain/jobs';
+
+/** Provides a new shop and its machine U-104. */
+export const test = baseTest.extend<{ shop: TestShop; machine: Machine }>({
+  shop: async ({ page: _page }, provideFixture) => provideFixture(await createTestShop()),
+  machine: async ({ shop }, provideFixture) => provideFixture(await createMachine(shop)),
+});
+
+export function getSection(page: Page, title: string) {
+  return page.locator('section', { has: page.getByRole('heading', { name: title, exact: true }) });
+}
+
+export function startTimer(shop: TestShop, job: Job) {
+  return shop.technician.applyOperation('startTimer', {
+    jobId: job.id,
+    laborEntryId: randomUUID(),
+  });
+}
+
+export function addPart(shop: TestShop, job: Job, name: string) {
+  return shop.technician.applyOperation('addPart', {
+    id: randomUUID(),
+    jobId: job.id,
+    name,
+    quantity: 1,
+    unit: 'ea',
+    isFluid: false,
+  });
+}
+
+/** Uploads a screenshot of `page` as the technician's photo. */
+export async function uploadPhoto(
+  page: Page,
+  shop: TestShop,
+  job: Job,
+  fields: Record<string, string> = {},
+) {
+  const content = new Uint8Array(await page.screenshot({ type: 'jpeg' }));
+  await shop.technician.client.post(
+    '/photos',
+    buildForm({
+      id: randomUUID(),
+      jobId: job.id,
+      jobType: job.type,
+      ...fields,
+      file: new Blob([content], { type: 'image/jpeg' }),
+    }),
+  );
+}
+
+/** Creates a PM job whose first item has failed and whose second is unanswered. */
+export async function createFailedPmJob(shop: TestShop, machine: Machine) {
+  const [templateId, scheduleId, jobId] = [randomUUID(), randomUUID(), randomUUID()];
+  await shop.dispatcher.applyOperation('saveTemplate', {
+    id: templateId,
+    name: '250-hour service',
+    items: ['Inspect hoses', 'Change engine oil'].map(text => ({ id: randomUUID(), text })),
+  });
+  await shop.dispatcher.applyOperation('createSchedule', {
+    id: scheduleId,
+    machineId: machine.id,
+    templateId,
+    intervalHours: 250,
+    assigneeId: shop.technician.id,
+  });
+  const { pmJobs } = await shop.dispatcher.applyOperation('startService', {
+    id: jobId,
+    scheduleId,
+  });
+  await shop.technician.applyOperation('answerChecklistItem', {
+    jobId,
+    itemId: pmJobs[0].checklist[0].id,
+    result: 'fail',
+    note: 'Chafed at the frame clamp',
+  });
+  return pmJobs[0];
+}
+
+function buildForm(fields: Record<string, string | Blob>) {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  return form;
+}
