@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Photo } from '../api/schema';
+import { StorageError } from '../domain/storageError';
 import { photoQueued } from '../redux/photos/slice';
 import { getPhotoFileName } from './photoCache';
 import { queueDrafts } from './saveOperation';
@@ -22,7 +23,11 @@ export async function takePhoto(session: UserSession, target: PhotoTarget): Prom
   }
 
   const id = createUuid();
-  await photoFiles.storeFile(temporaryUri, getPhotoFileName(session, id, 'full'));
+  try {
+    await photoFiles.storeFile(temporaryUri, getPhotoFileName(session, id, 'full'));
+  } catch (error) {
+    throw new StorageError(error);
+  }
   await session.store.commitAction(({ user }) =>
     photoQueued({ ...target, id, takenAt: getServerInstant(session), takenBy: user.id }),
   );

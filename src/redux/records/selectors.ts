@@ -18,7 +18,7 @@ const selectMachineEdits = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-// Sorting thousands of machines takes longer than a frame, so a reading or a status change reuses the order.
+// Sorting thousands of machines takes longer than a frame, so other edits reuse the order.
 const selectMachineOrder = createSelector(
   [
     (state: RootState) => state.records.machines,

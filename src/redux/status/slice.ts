@@ -22,8 +22,10 @@ const statusSlice = createSlice({
   initialState,
   reducers: {
     networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
-      state.isNetworkConnected = isConnected;
-      state.isServerReachable = null;
+      if (isConnected !== state.isNetworkConnected) {
+        state.isNetworkConnected = isConnected;
+        state.isServerReachable = null;
+      }
     },
     reachabilityChanged(state, { payload: isReachable }: PayloadAction<boolean>) {
       state.isServerReachable = isReachable;
