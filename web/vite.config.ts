@@ -1,3 +1,4 @@
+/// <reference types="vitest/config" />
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
@@ -9,6 +10,7 @@ export default defineConfig({
   html: { cspNonce: '__CSP_NONCE__' },
   // That policy admits no data: fonts.
   build: { assetsInlineLimit: 0 },
+  test: { testTimeout: 30_000 },
   server: {
     proxy: { '^/(?!office|$)': { target: process.env.API_PROXY_TARGET, ws: true } },
   },

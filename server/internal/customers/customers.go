@@ -13,30 +13,35 @@ import (
 
 // SaveCustomer creates a customer or replaces its fields. Names are unique without regard to case.
 func SaveCustomer(ctx context.Context, tx *database.CompanyTx, payload openapi.SaveCustomerPayload) error {
-	name := strings.TrimSpace(payload.Name)
-	contacts := openapi.GetValueOr(payload.Contacts, []openapi.CustomerContact{})
-	sites := openapi.GetValueOr(payload.Sites, []openapi.CustomerSite{})
-	if err := validateSiteContacts(sites, contacts); err != nil {
+	if err := validateSiteContacts(openapi.GetValue(payload.Sites), openapi.GetValue(payload.Contacts)); err != nil {
 		return err
 	}
+	payload.Name = strings.TrimSpace(payload.Name)
+	tx.MarkAffected(database.Customers, payload.ID)
+	err := SaveCustomers(ctx, tx, []openapi.SaveCustomerPayload{payload})
+	if database.IsConstraintViolation(err, "customers_name_key") {
+		return apperror.NewField(openapi.ErrorCodeCustomerNameTaken, "name", "name %q belongs to another customer", payload.Name)
+	}
+	return err
+}
 
+// SaveCustomers creates or replaces customers by id, in one statement. Their names must be trimmed.
+func SaveCustomers(ctx context.Context, tx *database.CompanyTx, customers []openapi.SaveCustomerPayload) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO customers (company_id, id, name, billing_address, billing_email, payment_terms_days,
 			is_tax_exempt, contacts, sites, version)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-		ON CONFLICT (company_id, id) DO UPDATE
-		SET name = $3, billing_address = $4, billing_email = $5, payment_terms_days = $6,
-			is_tax_exempt = $7, contacts = $8, sites = $9, version = $10`,
-		tx.CompanyID, payload.ID, name, strings.TrimSpace(openapi.GetValue(payload.BillingAddress)),
-		strings.TrimSpace(openapi.GetValue(payload.BillingEmail)), payload.PaymentTermsDays,
-		openapi.GetValue(payload.IsTaxExempt), contacts, sites, tx.Revision)
-	if database.IsConstraintViolation(err, "customers_name_key") {
-		return apperror.NewField(openapi.ErrorCodeCustomerNameTaken, "name", "name %q belongs to another customer", name)
-	}
+		SELECT $1, id, name, btrim(coalesce("billingAddress", ''), E' \n'), btrim(coalesce("billingEmail", '')),
+			"paymentTermsDays", "isTaxExempt" IS TRUE, coalesce(contacts, '[]'), coalesce(sites, '[]'), $3
+		FROM json_to_recordset($2) AS customer (id uuid, name text, "billingAddress" text, "billingEmail" text,
+			"paymentTermsDays" integer, "isTaxExempt" boolean, contacts jsonb, sites jsonb)
+		ON CONFLICT (company_id, id) DO UPDATE SET
+			name = excluded.name, billing_address = excluded.billing_address, billing_email = excluded.billing_email,
+			payment_terms_days = excluded.payment_terms_days, is_tax_exempt = excluded.is_tax_exempt,
+			contacts = excluded.contacts, sites = excluded.sites, version = excluded.version`,
+		tx.CompanyID, customers, tx.Revision)
 	if err != nil {
-		return fmt.Errorf("save customer %s: %w", payload.ID, err)
+		return fmt.Errorf("save %d customers: %w", len(customers), err)
 	}
-	tx.MarkAffected(database.Customers, payload.ID)
 	return nil
 }
 

@@ -10,7 +10,7 @@ interface Props<Row> {
   title: string;
   columns: Column<Row>[];
   rows: Row[];
-  emptyMessage: string;
+  emptyMessage?: string;
   actions?: ReactNode;
   footer?: ReactNode;
   getRowPath?(row: Row): string;

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { Page, QueryView } from '../../components';
 import { useApiQuery } from '../../hooks';
+import { CustomerAccount } from '../billing/components/CustomerAccount';
+import { JobTable } from '../dispatch/components/JobTable';
 import { BillingSection } from './components/BillingSection';
 import { ContactTable } from './components/ContactTable';
 import { CustomerActions } from './components/CustomerActions';
-import { CustomerCallTable } from './components/CustomerCallTable';
 import { CustomerMachineTable } from './components/CustomerMachineTable';
 import { SiteTable } from './components/SiteTable';
 
@@ -28,8 +29,9 @@ export function CustomerScreen(): ReactNode {
             <ContactTable contacts={customer.contacts} />
             <SiteTable customer={customer} />
           </SimpleGrid>
-          <CustomerCallTable customerId={customer.id} />
+          <JobTable title="Calls" query={{ customerId: customer.id }} />
           <CustomerMachineTable customerId={customer.id} />
+          <CustomerAccount customerId={customer.id} />
         </Page>
       )}
     </QueryView>

@@ -1,3 +1,8 @@
 import type { RouteObject } from 'react-router';
 
-export const importRoutes: RouteObject[] = [];
+export const importRoutes: RouteObject[] = [
+  {
+    path: 'import',
+    lazy: { Component: async () => (await import('./ImportScreen')).ImportScreen },
+  },
+];

@@ -4,6 +4,7 @@ import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { CustomerDetail } from '../../../../../src/api/schema';
 import { useOperation } from '../../../hooks';
+import { NewCallButton } from '../../dispatch/components/NewCallButton';
 import { CustomerDialog } from './CustomerDialog';
 
 interface Props {
@@ -30,9 +31,12 @@ export function CustomerActions({ customer }: Props): ReactNode {
       <Button variant="default" loading={archiveCustomer.isPending} onClick={toggleArchived}>
         {customer.isArchived ? 'Restore' : 'Archive'}
       </Button>
-      <Button leftSection={<Pencil size={16} />} onClick={editDialog.open}>
+      <Button variant="default" leftSection={<Pencil size={16} />} onClick={editDialog.open}>
         Edit
       </Button>
+      {!customer.isArchived && (
+        <NewCallButton initialValues={{ customerId: customer.id, customerName: customer.name }} />
+      )}
       {isEditing && <CustomerDialog customer={customer} onClose={editDialog.close} />}
     </>
   );

@@ -1,0 +1,81 @@
+import type { PartUnit } from '../../../../../src/api/schema';
+import { roundDecimal } from '../../../../../src/domain/numbers';
+import { PART_UNITS } from '../../../../../src/domain/parts';
+import type { FieldType } from '../kinds';
+import type { Cell } from './columnMapping';
+import { parseDate } from './dates';
+import type { Notation } from './notation';
+import { parseNumber } from './numbers';
+
+export type FieldValue = string | number | boolean;
+
+interface CellParser {
+  /** Returns null for a cell that is not a value of this type. */
+  parseCell(cell: Cell, notation: Notation): FieldValue | null;
+  /** Tells the user how to correct such a cell. */
+  correction: string;
+}
+
+const BLANK_PATTERN = /^([-–—?*`]*|#?n\/a|null)$/i;
+
+const UNIT_PATTERNS: Record<PartUnit, RegExp> = {
+  ea: /^(ea|each|pcs?|pieces?)\.?$/i,
+  L: /^(l|ltrs?|lit(er|re)s?)\.?$/i,
+  qt: /^(qts?|quarts?)\.?$/i,
+  gal: /^(gals?|gallons?)\.?$/i,
+  kg: /^(kgs?|kilo(gram)?s?)\.?$/i,
+};
+
+export const CELL_PARSERS: Record<FieldType, CellParser> = {
+  text: { parseCell: String, correction: 'Check this value.' },
+  identifier: {
+    parseCell: cell => (/^\d[.,]\d+E\+\d+$/i.test(String(cell)) ? null : String(cell)),
+    correction: 'The spreadsheet has dropped digits. Format the column as text and enter it again.',
+  },
+  integer: { parseCell: parseInteger, correction: 'Enter a whole number.' },
+  decimal: {
+    parseCell: (cell, notation) => parseNumber(cell, notation.decimalSeparator),
+    correction: 'Enter a number.',
+  },
+  money: { parseCell: parseCents, correction: 'Enter an amount.' },
+  date: {
+    parseCell: (cell, notation) => parseDate(String(cell), notation.dateOrder),
+    correction: 'Enter a date, such as 2025-02-28.',
+  },
+  boolean: { parseCell: parseBoolean, correction: 'Enter Yes or No.' },
+  terms: { parseCell: parseTermsDays, correction: 'Enter a number of days, such as 30 or Net 30.' },
+  unit: {
+    parseCell: cell => PART_UNITS.find(unit => UNIT_PATTERNS[unit].test(String(cell))) ?? null,
+    correction: `Enter one of ${PART_UNITS.join(', ')}.`,
+  },
+};
+
+/** Whether the cell is empty, or holds a word that stands for an empty cell. */
+export function isBlankCell(cell: Cell, type: FieldType): boolean {
+  const isText = type === 'text' || type === 'identifier';
+  return BLANK_PATTERN.test(String(cell)) || (!isText && /^(na|none|unknown)$/i.test(String(cell)));
+}
+
+function parseInteger(cell: Cell): number | null {
+  const value = parseNumber(cell, null);
+  return Number.isInteger(value) ? value : null;
+}
+
+function parseCents(cell: Cell, notation: Notation): number | null {
+  const amount = parseNumber(cell, notation.decimalSeparator);
+  return amount === null ? null : Math.round(roundDecimal(amount * 100));
+}
+
+function parseBoolean(cell: Cell): boolean | null {
+  if (/^(y|yes|true|1|x|exempt)$/i.test(String(cell))) {
+    return true;
+  }
+  return /^(n|no|false|0|taxable)$/i.test(String(cell)) ? false : null;
+}
+
+function parseTermsDays(cell: Cell): number | null {
+  const text = String(cell);
+  return /^(cod|due (up)?on receipt)$/i.test(text)
+    ? 0
+    : parseInteger(text.replace(/^net|days?$/gi, ''));
+}
