@@ -22,12 +22,7 @@ async function submitDialog(page: Page, buttonName: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('the page shows the findings, parts, signature and activity', async ({
-  page,
-  shop,
-  call,
-  openCallPage,
-}) => {
+test('a completed call shows its whole record', async ({ page, shop, call, openCallPage }) => {
   const jobId = call.id;
   await addPart(shop, call, 'Seal kit');
   await shop.technician.applyOperation('signJob', {
@@ -41,6 +36,7 @@ test('the page shows the findings, parts, signature and activity', async ({
 
   await expect(getSection(page, 'Service call')).toContainText('Valve leaking');
   await expect(getSection(page, 'Parts and fluids')).toContainText('Seal kit');
+  await expect(getSection(page, 'Billing')).toContainText('Ready to bill');
   await expect(getSection(page, 'Customer sign-off')).toContainText('Lee Park');
   await expect(getSection(page, 'Activity')).toContainText(
     'Call created and assigned to Marco Ortiz',

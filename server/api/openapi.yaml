@@ -2269,7 +2269,7 @@ components:
         - status
         - closedAt
     JobSummary:
-      description: "`title` is the start of a call's complaint, or a PM job's name."
+      description: "`title` is a call's complaint or a PM job's name."
       type: object
       required:
         - id

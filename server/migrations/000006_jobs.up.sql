@@ -188,7 +188,7 @@ BEGIN
     INSERT INTO job_list_entries
     SELECT job.company_id, job.id, job.machine_id, job.created_at, coalesce(job.number, 0), job.type, job.status,
         job.closed_at, job.assignee_id, job.customer_id, lower(unit_number), lower(job.customer_name),
-        lower(concat_ws(' ', '#' || job.number, unit_number, serial, make, model, description,
+        lower(concat_ws(' ', 'call ' || job.number, '#' || job.number, unit_number, serial, make, model, description,
             job.customer_name, job.customer_reference, job.name, job.complaint))
     FROM machines WHERE company_id = job.company_id AND id = job.machine_id
     ON CONFLICT (company_id, job_id) DO UPDATE SET status = excluded.status, closed_at = excluded.closed_at,

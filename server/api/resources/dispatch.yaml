@@ -75,7 +75,7 @@ components:
       enum: [open, unassigned, new, assigned, due, in_progress, on_hold, completed, cancelled]
     JobSort: { type: string, enum: [createdAt, number, unitNumber, customerName, status, closedAt] }
     JobSummary:
-      description: "`title` is the start of a call's complaint, or a PM job's name."
+      description: "`title` is a call's complaint or a PM job's name."
       type: object
       required:
         [

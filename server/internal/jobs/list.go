@@ -62,7 +62,7 @@ func ListJobs(ctx context.Context, q database.Querier, actor database.Actor, par
 // loadSummaries returns the summaries of the jobs in the order of ids.
 func loadSummaries(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.JobSummary, error) {
 	return database.QueryRecords[openapi.JobSummary](ctx, q, `
-		SELECT job.id, type, number, job.version, job.status, priority, left(job.name || complaint, 300) AS title, customer_name,
+		SELECT job.id, type, number, job.version, job.status, priority, job.name || complaint AS title, customer_name,
 			machine_id, unit_number, is_machine_down, hold_reason, assignee_id, job.created_at, assigned_at, delivered_at,
 			started_at, closed_at, due_at, due_date::text,
 			coalesce(nullif(machine.description, ''), btrim(make || ' ' || model)) AS machine_description,

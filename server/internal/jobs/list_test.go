@@ -38,6 +38,7 @@ func TestJobListFiltersAndSearches(t *testing.T) {
 		"customerId=" + customer.ID.String():     {2},
 		"type=pm":                                nil,
 		"search=%232":                            {2},
+		"search=Call+2":                          {2},
 		"search=sn-x-7":                          {2},
 		"search=DELTA":                           {2},
 		"search=po-881":                          {2},

@@ -2,6 +2,7 @@ package jobs_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -47,4 +48,15 @@ func TestPhotoAfterACancellationGoesToReview(t *testing.T) {
 	f.uploadPhoto(nil)
 
 	require.Equal(t, []openapi.ReviewKind{"late_photo"}, f.listReviewKinds())
+}
+
+func TestPhotoWithAnAbsentOrFutureTimeTakesTheServersTime(t *testing.T) {
+	t.Parallel()
+	f := newCallFixture(t, nil)
+
+	f.uploadPhoto(nil)
+	f.uploadPhoto(apitest.Object{"takenAt": "2030-01-01T00:00:00Z"})
+
+	actual := mapItems(f.getCall().Photos, func(photo openapi.Photo) time.Time { return photo.TakenAt.UTC() })
+	require.Equal(t, []time.Time{f.Clock.Now(), f.Clock.Now()}, actual)
 }

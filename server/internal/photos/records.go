@@ -10,15 +10,17 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-// InsertRecord stores the row of a photo taken by the user, with a future TakenAt clamped to the
-// server's time. It returns false when the job already has the photo, removed or not.
+// InsertRecord stores the row of a photo taken by the user, whose TakenAt becomes the server's time
+// when it is zero or in the future. It returns false when the job already has the photo, removed or not.
 func InsertRecord(ctx context.Context, tx *database.CompanyTx, photo openapi.Photo) (bool, error) {
+	if photo.TakenAt.IsZero() || photo.TakenAt.After(tx.Now) {
+		photo.TakenAt = tx.Now
+	}
 	result, err := tx.Exec(ctx, `
 		INSERT INTO photos (company_id, id, job_id, checklist_item_id, is_damage, storage_key, taken_by, taken_at)
-		SELECT $1, $2, $3, $4, $5, $6, $7, least($8::timestamptz, $9)
+		SELECT $1, $2, $3, $4, $5, $6, $7, $8
 		WHERE NOT EXISTS (SELECT FROM photos WHERE company_id = $1 AND id = $2 AND job_id = $3)`,
-		tx.CompanyID, photo.ID, photo.JobID, photo.ChecklistItemID, photo.IsDamage, photo.StorageKey, tx.UserID,
-		photo.TakenAt, tx.Now)
+		tx.CompanyID, photo.ID, photo.JobID, photo.ChecklistItemID, photo.IsDamage, photo.StorageKey, tx.UserID, photo.TakenAt)
 	if err != nil {
 		return false, fmt.Errorf("insert photo %s: %w", photo.ID, err)
 	}

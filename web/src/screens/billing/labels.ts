@@ -7,8 +7,8 @@ import type {
   InvoiceSummary,
   PaymentMethod,
 } from '../../../../src/api/schema';
+import { formatMinutes } from '../../../../src/domain/formatMinutes';
 import { formatCount } from '../../utils/formatters';
-import { formatMinutes } from '../dispatch/jobLabels';
 
 export const BILLING_TYPE_LABELS: Record<BillingType, string> = {
   customer: 'Customer',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { JobStatusBadge, Page, QueryView } from '../../components';
 import { useApiQuery } from '../../hooks';
+import { JobBillingCard } from '../billing/components/JobBillingCard';
 import { ActivitySection } from './components/job/ActivitySection';
 import { AssignmentSection } from './components/job/AssignmentSection';
 import { CallSection } from './components/job/CallSection';
@@ -55,11 +56,15 @@ export function JobScreen(): ReactNode {
               <LaborTable detail={detail} />
               <PartsTable detail={detail} />
               <PhotosSection detail={detail} />
-              <ActivitySection jobId={detail.summary.id} />
+              <ActivitySection
+                jobId={detail.summary.id}
+                checklist={detail.pmJob?.checklist ?? []}
+              />
             </Stack>
             <Stack>
               <AssignmentSection job={detail.summary} />
               {detail.call && <CustomerSection call={detail.call} customer={detail.customer} />}
+              <JobBillingCard jobId={detail.summary.id} />
               <MachineSection detail={detail} />
               <SignatureSection signature={getJobRecord(detail).signature} />
             </Stack>

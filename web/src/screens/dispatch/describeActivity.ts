@@ -1,23 +1,35 @@
-import type { JobActivity } from '../../../../src/api/schema';
+import type { ChecklistResult, JobActivity } from '../../../../src/api/schema';
 import type { OperationContent } from '../../../../src/domain/applyOperation';
 import {
   describeOperation,
   type OperationDescription,
 } from '../../../../src/domain/describeOperation';
 
-/** Titles of the operations that only the office sends. */
-const OFFICE_TITLES: Record<string, string | undefined> = {
-  resolveReviewItems: 'Review resolved',
-  draftInvoice: 'Invoice drafted',
-};
+export function describeActivity(
+  { op, payload, assigneeName }: JobActivity,
+  checklist: ChecklistResult[],
+): OperationDescription {
+  // describeOperation has no title for an operation that only the office sends.
+  const { title = 'Job updated', detail } = describeOperation({ op, payload } as OperationContent);
 
-export function describeActivity({ op, payload, assigneeName }: JobActivity): OperationDescription {
-  const { title, detail } = describeOperation({ op, payload } as OperationContent);
-  if (op === 'assignJob') {
-    return { title: assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned', detail };
+  switch (op) {
+    case 'createCall':
+      return { title: assigneeName ? `${title} and assigned to ${assigneeName}` : title, detail };
+    case 'assignJob':
+      return { title: assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned', detail };
+    case 'answerChecklistItem':
+      return { title: checklist.find(item => item.id === payload.itemId)?.text ?? title, detail };
+    case 'resolveReviewItems':
+      return { title: 'Review resolved', detail };
+    // A billing operation joins the timeline only when it decides flagged damage.
+    case 'draftInvoice':
+      return {
+        title: payload.damageDecision === 'waived' ? 'Damage waived' : 'Damage billed',
+        detail,
+      };
+    case 'markJobsNonBillable':
+      return { title: 'Damage waived', detail };
+    default:
+      return { title, detail };
   }
-  if (op === 'createCall' && assigneeName) {
-    return { title: `${title} and assigned to ${assigneeName}`, detail };
-  }
-  return { title: title ?? OFFICE_TITLES[op] ?? 'Job updated', detail };
 }

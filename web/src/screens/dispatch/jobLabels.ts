@@ -21,10 +21,6 @@ export function formatJobTitle(job: JobSummary): string {
   return job.type === 'call' ? `Call ${job.number}` : job.title;
 }
 
-export function formatMinutes(minutes: number): string {
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-}
-
 export function buildOptions(labels: Record<string, string>): ComboboxItem[] {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }

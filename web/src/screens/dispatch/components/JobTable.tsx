@@ -30,7 +30,7 @@ const PAGE_FILTERS: Filter[] = [
 ];
 
 const COLUMNS: Column<JobSummary>[] = [
-  { header: 'Job', sort: 'number', width: 140, getValue: formatJobTitle },
+  { header: 'Job', sort: 'number', width: 172, getValue: formatJobTitle },
   { header: 'Unit', sort: 'unitNumber', width: 84, getValue: job => job.unitNumber },
   { header: 'Machine', visibility: 'export', getValue: job => job.machineDescription },
   { header: 'Customer', sort: 'customerName', getValue: job => job.customerName },
@@ -81,7 +81,7 @@ export function JobTable({ title, query }: Props): ReactNode {
       query={query}
       columns={COLUMNS.filter(column => column.header !== fixedHeader)}
       defaultSort={{ sort: 'createdAt', order: 'desc' }}
-      searchPlaceholder={query ? 'Number or complaint' : 'Number, unit, customer or complaint'}
+      searchPlaceholder={query ? 'Number or complaint' : 'Call, unit, customer, complaint'}
       filters={query ? [STATUS_FILTER] : PAGE_FILTERS}
       getRowPath={job => `/jobs/${job.id}`}
       emptyState={{

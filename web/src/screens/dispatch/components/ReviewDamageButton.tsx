@@ -13,7 +13,7 @@ export function ReviewDamageButton({ jobId, note }: Props): ReactNode {
 
   return (
     <Button
-      variant="light"
+      variant="default"
       size="compact-sm"
       loading={reviewDamage.isPending}
       onClick={() =>

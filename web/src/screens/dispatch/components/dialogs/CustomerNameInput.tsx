@@ -59,6 +59,8 @@ export function CustomerNameInput({ form }: Props): ReactNode {
       {...form.getInputProps('customerName')}
       onChange={handleChange}
       onOptionSubmit={linkCustomer}
+      // A pasted name is complete before its suggestions arrive.
+      onBlur={customerId ? undefined : () => linkCustomer(customerName)}
     />
   );
 }

@@ -29,7 +29,7 @@ export function EditCallDialog({ call, onClose }: Props): ReactNode {
   return (
     <FormDialog
       title={`Edit call ${call.number}`}
-      size="lg"
+      size="xl"
       submitLabel="Save call"
       form={form}
       onSubmit={submitChanges}

@@ -1,10 +1,10 @@
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { JobSummary, LaborEntry } from '../../../../../../src/api/schema';
+import { formatMinutes } from '../../../../../../src/domain/formatMinutes';
 import { getLaborMinutes } from '../../../../../../src/domain/labor';
 import { DateTimeInput, FormDialog, TechnicianPicker } from '../../../../components';
 import { useNewId, useOperation } from '../../../../hooks';
-import { formatMinutes } from '../../jobLabels';
 
 interface LaborValues {
   userId: string | null;

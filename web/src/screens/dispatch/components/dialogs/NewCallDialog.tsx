@@ -25,7 +25,7 @@ export function NewCallDialog({ initialValues, onClose }: Props): ReactNode {
   return (
     <FormDialog
       title="New call"
-      size="lg"
+      size="xl"
       submitLabel="Save call"
       form={form}
       onSubmit={submitCall}

@@ -7,7 +7,6 @@ interface Props extends PickerProps {
   customerId: string | null;
 }
 
-/** Renders nothing for a customer without sites. */
 export function SitePicker({ customerId, ...selectProps }: Props): ReactNode {
   const { data: customer } = useApiQuery('/customers/{id}', {
     id: customerId ?? '',
@@ -17,10 +16,16 @@ export function SitePicker({ customerId, ...selectProps }: Props): ReactNode {
     value: site.id,
     label: [site.name, site.address].filter(Boolean).join(' · '),
   }));
+  const hasSites = options.length > 0;
 
   return (
-    options.length > 0 && (
-      <Select label="Site" placeholder="Choose a site" clearable data={options} {...selectProps} />
-    )
+    <Select
+      label="Site"
+      placeholder={hasSites ? 'Choose a site' : 'No sites on file'}
+      disabled={!hasSites}
+      clearable
+      data={options}
+      {...selectProps}
+    />
   );
 }

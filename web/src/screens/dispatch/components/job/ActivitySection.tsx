@@ -1,11 +1,12 @@
 import { Badge, Button, Group, Text, Timeline } from '@mantine/core';
 import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import type { JobActivity } from '../../../../../../src/api/schema';
+import type { ChecklistResult, JobActivity } from '../../../../../../src/api/schema';
 import { QueryView, Section } from '../../../../components';
 import { useApiQuery, useFormatters } from '../../../../hooks';
 import { describeActivity } from '../../describeActivity';
 import { UserText } from '../UserText';
+import classes from './ActivitySection.module.css';
 
 const ITEMS_PER_STEP = 20;
 /** A shorter delay between an action and its arrival is ordinary syncing. */
@@ -13,9 +14,10 @@ const LATE_SYNC_MINUTES = 15;
 
 interface Props {
   jobId: string;
+  checklist: ChecklistResult[];
 }
 
-export function ActivitySection({ jobId }: Props): ReactNode {
+export function ActivitySection({ jobId, checklist }: Props): ReactNode {
   const { formatDateTime } = useFormatters();
   const [pageSize, setPageSize] = useState(ITEMS_PER_STEP);
   const activityQuery = useApiQuery('/jobs/{id}/activity', {
@@ -25,10 +27,10 @@ export function ActivitySection({ jobId }: Props): ReactNode {
   });
 
   function renderItem(activity: JobActivity): ReactNode {
-    const { title, detail } = describeActivity(activity);
+    const { title, detail } = describeActivity(activity, checklist);
     const { performedAt, receivedAt } = activity;
     return (
-      <Timeline.Item key={activity.id} mt={0} pb="sm">
+      <Timeline.Item key={activity.id}>
         <Group gap="xs">
           <Text fw={700} lh={1}>
             {title}
@@ -51,7 +53,7 @@ export function ActivitySection({ jobId }: Props): ReactNode {
         {({ items, totalCount }) => (
           <>
             {totalCount === 0 && <Text c="dimmed">Nobody has worked on this job yet.</Text>}
-            <Timeline bulletSize={12} lineWidth={2}>
+            <Timeline className={classes.timeline} bulletSize={12} lineWidth={2}>
               {items.map(renderItem)}
             </Timeline>
             {totalCount > items.length && (

@@ -11,12 +11,14 @@ interface Props {
 
 export function AssignmentSection({ job }: Props): ReactNode {
   const { formatDateTime } = useFormatters();
-  const events = [
-    { label: 'Opened', instant: job.createdAt },
-    { label: 'Assigned', instant: job.assignedAt },
-    { label: 'Started', instant: job.startedAt },
-    { label: 'Closed', instant: job.closedAt },
-  ];
+  const events = Object.entries({
+    Opened: job.createdAt,
+    Assigned: job.assignedAt,
+    Started: job.startedAt,
+    Closed: job.closedAt,
+  })
+    .flatMap(([label, instant]) => (instant ? { label, instant } : []))
+    .sort((first, second) => Date.parse(first.instant) - Date.parse(second.instant));
 
   return (
     <Section title="Technician">
@@ -24,15 +26,12 @@ export function AssignmentSection({ job }: Props): ReactNode {
         <Text fw={700}>{job.assigneeName || 'Unassigned'}</Text>
         <PhoneStatus job={job} />
       </Group>
-      {events.map(
-        ({ label, instant }) =>
-          instant && (
-            <Group key={label} justify="space-between" gap={4} mt={2}>
-              <Text c="dimmed">{label}</Text>
-              <Text>{formatDateTime(instant)}</Text>
-            </Group>
-          ),
-      )}
+      {events.map(({ label, instant }) => (
+        <Group key={label} justify="space-between" gap={4} mt={2}>
+          <Text c="dimmed">{label}</Text>
+          <Text>{formatDateTime(instant)}</Text>
+        </Group>
+      ))}
     </Section>
   );
 }

@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function CallSection({ call }: Props): ReactNode {
-  const { formatDateTime } = useFormatters();
+  const { formatInTimeZone } = useFormatters();
 
   return (
     <Section
@@ -25,7 +25,7 @@ export function CallSection({ call }: Props): ReactNode {
           { label: 'Complaint', value: call.complaint, isFullWidth: true },
           { label: 'Findings', value: call.findings, isFullWidth: true },
           { label: 'Priority', value: PRIORITY_LABELS[call.priority] },
-          { label: 'Due', value: call.dueAt && formatDateTime(call.dueAt) },
+          { label: 'Due', value: call.dueAt && formatInTimeZone(call.dueAt, 'MMM d, h:mm a') },
           { label: 'PO or rental contract', value: call.customerReference },
         ]}
       />

@@ -3,9 +3,9 @@ import { useDisclosure } from '@mantine/hooks';
 import { Pencil, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { JobSummary, LaborEntry } from '../../../../../../src/api/schema';
+import { formatMinutes } from '../../../../../../src/domain/formatMinutes';
 import { ConfirmationDialog } from '../../../../components';
 import { useOperation } from '../../../../hooks';
-import { formatMinutes } from '../../jobLabels';
 import { LaborDialog } from '../dialogs/LaborDialog';
 
 interface Props {

@@ -3,11 +3,11 @@ import { useDisclosure } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { JobDetail, LaborEntry } from '../../../../../../src/api/schema';
+import { formatMinutes } from '../../../../../../src/domain/formatMinutes';
 import { sumLaborMinutes } from '../../../../../../src/domain/labor';
 import { formatDecimal } from '../../../../../../src/domain/numbers';
 import { LocalTable, type Column } from '../../../../components';
 import { getJobRecord } from '../../jobDetail';
-import { formatMinutes } from '../../jobLabels';
 import { LaborDialog } from '../dialogs/LaborDialog';
 import { LaborActions } from './LaborActions';
 
