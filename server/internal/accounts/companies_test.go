@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"wrenchline/server/internal/apitest"
@@ -63,5 +64,27 @@ func TestCurrencyWithoutCentsIsRejected(t *testing.T) {
 
 	for _, currency := range []string{"JPY", "ZZZ"} {
 		updateSettings(shop, apitest.Object{"currency": currency}).RequireFieldError(openapi.ErrorCodeFieldInvalid, "currency")
+	}
+}
+
+func TestFirstInvoiceNumberCanStartWithAYear(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+
+	updateSettings(shop, apitest.Object{"firstInvoiceNumber": 2026001}).RequireStatus(http.StatusOK)
+
+	require.Equal(t, 2026001, loadSettings(shop).FirstInvoiceNumber)
+}
+
+func TestReceivablesLockTheCurrencyAndTheFirstInvoiceNumber(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+
+	shop.Dispatcher.ApplyOperation("recordPayment", apitest.Object{
+		"id": uuid.New(), "customerId": shop.CreateCustomer("Harbor Paving").ID, "amountCents": 5000, "method": "cash",
+	})
+
+	for field, value := range (apitest.Object{"currency": "CAD", "firstInvoiceNumber": 100}) {
+		updateSettings(shop, apitest.Object{field: value}).RequireFieldError(openapi.ErrorCodeSettingLocked, field)
 	}
 }

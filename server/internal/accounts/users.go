@@ -3,13 +3,13 @@ package accounts
 import (
 	"context"
 	"fmt"
-	"net/mail"
 	"strings"
 
 	"github.com/google/uuid"
 
 	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/database"
+	"wrenchline/server/internal/mail"
 	"wrenchline/server/internal/openapi"
 )
 
@@ -25,7 +25,7 @@ type NewAccount struct {
 
 // CreateUser inserts an active user.
 func CreateUser(ctx context.Context, tx *database.CompanyTx, account NewAccount) (openapi.User, error) {
-	if err := validateEmail(account.Email); err != nil {
+	if err := mail.ValidateAddress("email", account.Email); err != nil {
 		return openapi.User{}, err
 	}
 	user, err := database.QueryRecord[openapi.User](ctx, tx, `
@@ -59,7 +59,7 @@ func UpdateUser(ctx context.Context, tx *database.CompanyTx, userID uuid.UUID, p
 		return err
 	}
 	email := strings.TrimSpace(openapi.GetValueOr(patch.Email, *user.Email))
-	if err := validateEmail(email); err != nil {
+	if err := mail.ValidateAddress("email", email); err != nil {
 		return err
 	}
 	isActive := openapi.GetValueOr(patch.Active, user.Active)
@@ -99,13 +99,6 @@ func mapEmailConflict(err error) error {
 		return apperror.NewField(openapi.ErrorCodeEmailTaken, "email", "email belongs to another account")
 	}
 	return err
-}
-
-func validateEmail(email string) error {
-	if address, err := mail.ParseAddress(email); err != nil || address.Address != strings.TrimSpace(email) {
-		return apperror.NewField(openapi.ErrorCodeFieldInvalid, "email", "email is not an address such as name@example.com")
-	}
-	return nil
 }
 
 func requireActiveAdministrator(ctx context.Context, tx *database.CompanyTx) error {

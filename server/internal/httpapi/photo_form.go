@@ -4,6 +4,7 @@ import (
 	"errors"
 	"mime/multipart"
 	"strconv"
+	"time"
 
 	"github.com/oapi-codegen/runtime"
 
@@ -33,7 +34,7 @@ func (s *Server) decodePhotoFields(form *multipart.Form) (openapi.Photo, error) 
 	if len(form.File[photoFileField]) == 0 {
 		return openapi.Photo{}, apperror.NewField(openapi.ErrorCodeFieldRequired, photoFileField, "file must be a part with a filename")
 	}
-	fields := map[string]any{photoFileField: ""}
+	fields := map[string]any{photoFileField: "", "takenAt": s.DB.Now().Format(time.RFC3339Nano)}
 	for name, values := range form.Value {
 		fields[name] = values[0]
 		if isDamage, err := strconv.ParseBool(values[0]); name == "isDamage" && err == nil {
@@ -43,7 +44,7 @@ func (s *Server) decodePhotoFields(form *multipart.Form) (openapi.Photo, error) 
 	if err := contract.ValidateValue(s.Contract.GetSchema("PhotoUpload"), fields); err != nil {
 		return openapi.Photo{}, err
 	}
-	photo := openapi.Photo{TakenAt: s.DB.Now()}
+	var photo openapi.Photo
 	if err := runtime.BindJSONValue(fields, &photo); err != nil {
 		return openapi.Photo{}, errMalformedPhotoForm
 	}

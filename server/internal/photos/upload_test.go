@@ -65,6 +65,15 @@ func TestUploadedPhotoIsAttachedToItsJob(t *testing.T) {
 	}, call.Photos[0])
 }
 
+func TestTakenAtDefaultsToTheUploadTime(t *testing.T) {
+	t.Parallel()
+	shop, fields := preparePhoto(t)
+
+	uploadSmallPhoto(t, shop.Technician, fields)
+
+	require.Equal(t, shop.Clock.Now(), shop.Dispatcher.PullPage().Changes.Calls[0].Photos[0].TakenAt.UTC())
+}
+
 func TestRepeatedUploadKeepsTheFirstPhoto(t *testing.T) {
 	t.Parallel()
 	shop, fields := preparePhoto(t)

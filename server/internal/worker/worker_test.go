@@ -113,3 +113,14 @@ func TestInvalidRedisURLIsReportedWithoutItsPassword(t *testing.T) {
 	require.ErrorContains(t, err, "REDIS_URL")
 	require.NotContains(t, err.Error(), "secret")
 }
+
+func TestDuePmJobIsCreatedAtStartup(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	shop.CreateSchedule(shop.CreateMachine("U-104").ID, apitest.Object{"intervalDays": 30, "assigneeId": shop.Technician.ID})
+	shop.Clock.AdvanceTime(31 * 24 * time.Hour)
+
+	startWorker(t, shop, config.Server{})
+
+	shop.WaitUntil(`EXISTS (SELECT FROM notifications WHERE kind = 'pm_due')`)
+}

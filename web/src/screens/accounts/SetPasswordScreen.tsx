@@ -7,6 +7,7 @@ import type { PasswordLinkAccount, PasswordLinkRedemption } from '../../../../sr
 import { QueryView, SignedOutLayout } from '../../components';
 import { describeError } from '../../errors/describeError';
 import { useSession } from '../../hooks';
+import { EmailAddress } from './components/EmailAddress';
 import { SetPasswordForm } from './components/SetPasswordForm';
 
 export function SetPasswordScreen(): ReactNode {
@@ -28,12 +29,16 @@ export function SetPasswordScreen(): ReactNode {
   if (account && redeemLink.isSuccess && redeemLink.variables.token === token) {
     const isTechnician = account.role === 'technician';
     return (
-      <SignedOutLayout title="Your password is set">
+      <SignedOutLayout title="Password saved">
         <Text size="md" role="status">
           {isTechnician
             ? 'Open the Wrenchline app on your phone and sign in'
             : 'Sign in here or in the phone app'}{' '}
-          as <b>{account.email}</b>.
+          as{' '}
+          <b>
+            <EmailAddress email={account.email} />
+          </b>
+          .
         </Text>
         {!isTechnician && (
           <Button component={Link} to="/" size="md">

@@ -1,6 +1,7 @@
 import type { Account } from '../../../../src/api/schema';
 import { ROLE_LABELS } from '../../../../src/domain/labels';
 import type { Column } from '../../components';
+import { EmailAddress } from './components/EmailAddress';
 
 export const IDENTITY_COLUMNS: Column<Account>[] = [
   {
@@ -9,6 +10,11 @@ export const IDENTITY_COLUMNS: Column<Account>[] = [
     getValue: account => account.name,
     render: account => <b>{account.name}</b>,
   },
-  { header: 'Email', sort: 'email', getValue: account => account.email },
+  {
+    header: 'Email',
+    sort: 'email',
+    getValue: account => account.email,
+    render: account => <EmailAddress email={account.email} />,
+  },
   { header: 'Role', sort: 'role', getValue: account => ROLE_LABELS[account.role] },
 ];

@@ -41,7 +41,7 @@ export function DeleteDataDialog({ account, onDeleted, onClose }: Props): ReactN
         <List.Item>Service and billing records stay, and show “Deleted user”.</List.Item>
         <List.Item>
           {isMailConfigured
-            ? `A confirmation goes to ${account.email}.`
+            ? 'They get a confirmation by email.'
             : 'This server is not set up to send email, so tell them yourself.'}
         </List.Item>
       </List>

@@ -56,7 +56,7 @@ export function ReassignWorkDialog({ account, onClose }: Props): ReactNode {
                 <Checkbox
                   key={job.id}
                   label={`${formatJobTitle(job)} · ${job.unitNumber} · ${job.machineDescription}`}
-                  description={job.title}
+                  description={job.type === 'call' && job.title}
                   checked={!excludedJobIds.has(job.id)}
                   onChange={event =>
                     event.currentTarget.checked

@@ -1,4 +1,4 @@
-import { Button, TextInput } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { Form } from '../../../components';
@@ -26,14 +26,8 @@ export function SetPasswordForm({ email, onSubmit }: Props): ReactNode {
         </Button>
       }
     >
-      <TextInput
-        label="Email"
-        size="md"
-        variant="unstyled"
-        autoComplete="username"
-        readOnly
-        value={email}
-      />
+      {/* Password managers save the password under this username. */}
+      <input hidden readOnly autoComplete="username" value={email} />
       <NewPasswordFields
         size="md"
         password={form.getInputProps('password')}

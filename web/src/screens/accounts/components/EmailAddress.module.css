@@ -1,0 +1,3 @@
+.address {
+  overflow-wrap: anywhere;
+}
