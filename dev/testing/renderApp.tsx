@@ -4,7 +4,7 @@ import App from '../../App';
 import type { Credentials } from '../../src/api/schema';
 import { createFakeDevice } from '../standIns/fakeDevice';
 import { createFakeServices } from '../standIns/fakeServices';
-import { TestPhone } from './TestPhone';
+import { TestPhone, waitUntil } from './TestPhone';
 
 type AccessibleName = string | RegExp;
 
@@ -41,6 +41,14 @@ export async function restartApp(phone: TestPhone, whileClosed?: () => void): Pr
   whileClosed?.();
   await phone.restartApp();
   mountApp(phone);
+}
+
+/** Pulled records and drafts reach storage shortly after they reach the screen. */
+export function waitUntilStored({ device: { storage } }: TestPhone, text: string): Promise<void> {
+  return waitUntil(async () => {
+    const entries = await storage.getMany(await storage.getAllKeys());
+    return Object.values(entries).some(value => value?.includes(text));
+  });
 }
 
 export async function pressControl(

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createCallFixture } from '../../dev/testing/callFixtures';
-import { pressButton, renderApp, restartApp } from '../../dev/testing/renderApp';
+import { pressButton, renderApp, restartApp, waitUntilStored } from '../../dev/testing/renderApp';
 
 test('opens the job of a pressed notification', async () => {
   const { shop, call } = await createCallFixture();
@@ -33,9 +33,10 @@ test('explains a notification whose job is not on the phone', async () => {
 });
 
 test('loads the stored work on retry after storage fails at startup', async () => {
-  const { shop } = await createCallFixture();
+  const { shop, call } = await createCallFixture();
   const phone = await renderApp(shop.technician);
   const { storage } = phone.device;
+  await waitUntilStored(phone, call.complaint);
   await phone.disconnectNetwork();
   storage.beforeRead = () => Promise.reject(new Error('read failed'));
   await restartApp(phone);

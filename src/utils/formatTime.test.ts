@@ -1,4 +1,4 @@
-import { formatAge, formatDayOrTime, formatElapsedTime, formatMinutes } from './formatTime';
+import { formatAge, formatDayOrTime, formatElapsedTime } from './formatTime';
 
 const currentTime = new Date(2027, 2, 15, 10, 0).getTime();
 
@@ -18,14 +18,6 @@ test.each([
   [2880, '2 days'],
 ])('formats an age of %i minutes as %s', (minutes, expected) => {
   expect(formatAge(currentTime - minutes * 60_000, currentTime)).toBe(expected);
-});
-
-test.each([
-  [0, '0 min'],
-  [120, '2 h'],
-  [65, '1 h 5 min'],
-])('formats a duration of %i minutes as %s', (minutes, expected) => {
-  expect(formatMinutes(minutes)).toBe(expected);
 });
 
 test.each([

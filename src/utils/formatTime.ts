@@ -37,16 +37,6 @@ export function formatAge(instant: DateValue, currentTime: number): string {
     : formatDays(Math.floor(minutes / minutesInDay));
 }
 
-/** Returns text such as `45 min`, `2 h` or `1 h 5 min`. */
-export function formatMinutes(totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / minutesInHour);
-  const minutes = totalMinutes % minutesInHour;
-  if (hours === 0) {
-    return `${minutes} min`;
-  }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
-
 /** Returns text such as `0:42:18`. The hours do not wrap at 24. */
 export function formatElapsedTime(startAt: DateValue, currentTime: number): string {
   const totalSeconds = Math.max(0, differenceInSeconds(currentTime, startAt));

@@ -3,6 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
+import { isDispatcher } from '../../domain/roles';
+import { useCurrentUser } from '../../hooks';
 import { formatDateTime } from '../../utils/formatTime';
 import { ConflictBanners } from '../sync';
 import { Banner } from '../ui';
@@ -12,10 +14,12 @@ type Props = Pick<LoadedJob, 'job' | 'isRemoved'>;
 
 /** Explains a conflict, a reassignment, a hold or a closed job. */
 export function JobBanners({ job, isRemoved }: Props): ReactElement {
+  const user = useCurrentUser();
+
   return (
     <>
       <ConflictBanners jobId={job.id} />
-      {isRemoved && (
+      {isRemoved && !isDispatcher(user) && (
         <Banner
           tone="warning"
           icon={UserRoundX}

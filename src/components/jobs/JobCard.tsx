@@ -17,7 +17,7 @@ interface Props {
   footer?: ReactNode;
 }
 
-export const JobCard = memo(function JobCard({ job, footer }: Props): ReactElement {
+export const JobCard = memo(function JobCardContent({ job, footer }: Props): ReactElement {
   const openJob = useOpenJob();
   const machine = useMachine(job.machineId);
   const unsyncedCount = useUnsyncedCount(job.id);

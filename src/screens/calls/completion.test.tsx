@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, restartApp } from '../../../dev/testing/renderApp';
+import {
+  enterText,
+  pressButton,
+  restartApp,
+  waitUntilStored,
+} from '../../../dev/testing/renderApp';
 import { renderCallDetail } from '../../../dev/testing/renderCallDetail';
 import { createUser } from '../../../dev/testing/testShop';
 
@@ -69,7 +74,7 @@ test('offers a technician no edit on a completed call', async () => {
 test('keeps typed findings across a restart', async () => {
   const { phone } = await renderCallDetail();
   await enterText('Findings', FINDINGS);
-  await phone.disconnectNetwork();
+  await waitUntilStored(phone, FINDINGS);
 
   await restartApp(phone);
   await pressButton('Call 1');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
-import { enterText, pressButton } from '../../../dev/testing/renderApp';
+import { enterText, pressButton, waitUntilStored } from '../../../dev/testing/renderApp';
 import { renderCallDetail } from '../../../dev/testing/renderCallDetail';
 import * as appTextModule from '../../components/ui/AppText';
 
@@ -27,12 +27,13 @@ test('re-renders only the elapsed time on a timer tick', async () => {
 });
 
 test('re-renders only the findings field on a keystroke', async () => {
-  await renderCallDetail();
-  await screen.findByLabelText('Findings');
+  const { phone } = await renderCallDetail();
+  await enterText('Findings', 'Valve leak');
+  await waitUntilStored(phone, 'Valve leak');
   appTextSpy.mockClear();
 
-  await enterText('Findings', 'V');
-  await screen.findByDisplayValue('V');
+  await enterText('Findings', 'Valve leaks');
+  await screen.findByDisplayValue('Valve leaks');
 
   expect(listRenderedTexts()).toEqual(['Findings', 'Saved as you type.']);
 });

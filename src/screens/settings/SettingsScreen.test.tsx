@@ -64,8 +64,8 @@ test('sends a deletion request to the administrator', async () => {
   await pressButton('Send request');
 
   await screen.findByText('Request sent to your administrator');
-  const response = await shop.admin.client.get('/deletion-requests');
-  expect(response.data.items).toMatchObject([{ userId: shop.technician.id }]);
+  const response = await shop.admin.client.get('/users?hasDeletionRequest=true');
+  expect(response.data.items).toMatchObject([{ id: shop.technician.id }]);
 });
 
 test('pauses the background connection', async () => {

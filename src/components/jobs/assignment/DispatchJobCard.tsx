@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** An open job on the dispatcher's board. */
-export const DispatchJobCard = memo(function DispatchJobCard({ job }: Props): ReactElement {
+export const DispatchJobCard = memo(function DispatchJobCardContent({ job }: Props): ReactElement {
   if (job.assigneeId === null) {
     return (
       <JobCard

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { formatMinutes } from '../../../domain/formatMinutes';
 import { sumLaborMinutes } from '../../../domain/labor';
 import { useSyncMarker } from '../../../hooks';
-import { formatMinutes } from '../../../utils/formatTime';
 import type { JobRowProps } from './JobRowProps';
 import { SummaryRow } from './SummaryRow';
 

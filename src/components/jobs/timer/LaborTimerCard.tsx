@@ -1,9 +1,10 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
+import { formatMinutes } from '../../../domain/formatMinutes';
 import { formatJobReference, type Job } from '../../../domain/jobs';
 import { sumLaborMinutes } from '../../../domain/labor';
 import { useCurrentUser, useRunningTimer, useServerClock, useTimerActions } from '../../../hooks';
-import { formatDateTime, formatMinutes, formatTimeOfDay } from '../../../utils/formatTime';
+import { formatDateTime, formatTimeOfDay } from '../../../utils/formatTime';
 import { useDialogs, useRunAction } from '../../ui';
 import { RunningTimerPanel } from './RunningTimerPanel';
 import { TimerPanel } from './TimerPanel';

@@ -14,11 +14,11 @@ import {
   ScrollBody,
   useOpenModal,
 } from '../../../components/ui';
+import { formatMinutes } from '../../../domain/formatMinutes';
 import { sumLaborMinutes } from '../../../domain/labor';
 import { canCorrectLaborEntry } from '../../../domain/laborEntryRules';
 import { isDispatcher } from '../../../domain/roles';
 import { useCurrentUser } from '../../../hooks';
-import { formatMinutes } from '../../../utils/formatTime';
 import { LaborEntryRow } from './LaborEntryRow';
 import { LaborEntrySheet } from './LaborEntrySheet';
 

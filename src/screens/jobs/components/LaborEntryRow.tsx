@@ -2,8 +2,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import type { LaborEntry } from '../../../api/schema';
 import { SummaryRow } from '../../../components/jobs';
+import { formatMinutes } from '../../../domain/formatMinutes';
 import { useSyncMarker, useUser } from '../../../hooks';
-import { formatDateTime, formatMinutes, formatTimeOfDay } from '../../../utils/formatTime';
+import { formatDateTime, formatTimeOfDay } from '../../../utils/formatTime';
 
 interface Props {
   entry: LaborEntry;

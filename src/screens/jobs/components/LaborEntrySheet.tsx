@@ -15,11 +15,11 @@ import {
   useDialogs,
   useRunAction,
 } from '../../../components/ui';
+import { formatMinutes } from '../../../domain/formatMinutes';
 import type { Job } from '../../../domain/jobs';
 import { getLaborRangeError } from '../../../domain/laborEntryRules';
 import { isDispatcher } from '../../../domain/roles';
 import { useCurrentUser, useSaveOperation, useServerClock } from '../../../hooks';
-import { formatMinutes } from '../../../utils/formatTime';
 
 interface Props {
   job: Job;
