@@ -3,7 +3,7 @@ import { reachabilityChanged } from '../redux/status/slice';
 import { prefetchHistory } from './machineHistory';
 import { pruneCache } from './pruneCache';
 import { pullChanges } from './pullChanges';
-import { pushOperations, selectNextOperation } from './pushOperations';
+import { pushOperations, selectNextBatch } from './pushOperations';
 import { createRetryLoop } from './retryLoop';
 import type { SessionContext } from './session';
 import { uploadPhotos } from './uploadPhotos';
@@ -32,7 +32,7 @@ export function createSyncLoop(context: SessionContext): () => Promise<void> {
     }
     await refreshCache();
     // A pull can queue a stopTimer.
-    if (selectNextOperation(store.getState())) {
+    if (selectNextBatch(store.getState()).length > 0) {
       requestRecordSync();
     }
   }

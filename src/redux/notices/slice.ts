@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createNotice, type Notice } from '../../domain/notices';
 import { removeItem, upsertItem } from '../../domain/records';
-import { operationSettled, signedOut } from '../actions';
+import { operationsSettled, signedOut } from '../actions';
 
 const initialState: { items: Notice[] } = { items: [] };
 
@@ -15,10 +15,12 @@ const noticesSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(operationSettled, (state, { payload: { operation, changes, isConflict } }) => {
-        const notice = createNotice(operation, changes, isConflict);
-        if (notice) {
-          state.items = upsertItem(state.items, notice);
+      .addCase(operationsSettled, (state, { payload: outcomes }) => {
+        for (const { operation, changes, isConflict } of outcomes) {
+          const notice = createNotice(operation, changes, isConflict);
+          if (notice) {
+            state.items = upsertItem(state.items, notice);
+          }
         }
       })
       .addCase(signedOut, () => initialState),

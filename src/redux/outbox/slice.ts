@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ErrorCode } from '../../api/schema';
 import type { PhoneOperation } from '../../domain/applyOperation';
 import type { Collection } from '../../domain/records';
-import { operationSettled, operationsQueued } from '../actions';
+import { operationsSettled, operationsQueued } from '../actions';
 
 export interface OutboxEntry {
   operation: PhoneOperation;
@@ -49,8 +49,8 @@ const outboxSlice = createSlice({
           state.entries[operation.id] = { operation, attempts: 0, lastError: null };
         }
       })
-      .addCase(operationSettled, (state, { payload }) => {
-        delete state.entries[payload.operation.id];
+      .addCase(operationsSettled, (state, { payload: outcomes }) => {
+        outcomes.forEach(({ operation }) => delete state.entries[operation.id]);
       }),
 });
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PhotoMetadata } from '../../api/photoTransfer';
 import type { ErrorCode } from '../../api/schema';
 import type { Collection } from '../../domain/records';
-import { operationSettled } from '../actions';
+import { operationsSettled } from '../actions';
 
 export type UploadState = 'pending' | 'uploading' | 'done' | 'failed';
 
@@ -47,9 +47,11 @@ const photosSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(operationSettled, (state, { payload: { operation } }) => {
-      if (operation.op === 'removePhoto') {
-        delete state.uploads[operation.payload.photoId];
+    builder.addCase(operationsSettled, (state, { payload: outcomes }) => {
+      for (const { operation } of outcomes) {
+        if (operation.op === 'removePhoto') {
+          delete state.uploads[operation.payload.photoId];
+        }
       }
     }),
 });

@@ -9,7 +9,7 @@ import {
   type Records,
   type StoredMachine,
 } from '../../domain/records';
-import { operationSettled, pageReceived, signedOut } from '../actions';
+import { operationsSettled, pageReceived, signedOut } from '../actions';
 
 /** The records as the server last sent them. */
 export interface RecordsState extends Records {
@@ -28,8 +28,8 @@ export function recordsReducer(state = initialState, action: UnknownAction): Rec
     const { page, isFirstPage } = action.payload;
     return mergeChanges(isFirstPage ? resetRecords(state) : state, page.changes);
   }
-  if (operationSettled.match(action)) {
-    return mergeChanges(state, action.payload.changes);
+  if (operationsSettled.match(action)) {
+    return action.payload.map(outcome => outcome.changes).reduce(mergeChanges, state);
   }
   if (jobsPruned.match(action)) {
     return deleteJobs(state, new Set(action.payload));
