@@ -41,6 +41,9 @@ export function subscribeToChanges(
       if (REJECTED_TOKEN_CLOSE_CODES.includes(event.code)) {
         // A rejected refresh signs the user out; any other failure repeats at the next close.
         tokenSource.refreshAccessToken().catch(() => {});
+      } else {
+        // Behind a proxy that refuses WebSockets, the reconnection attempts then act as polling.
+        onChange();
       }
       reconnectTimer = window.setTimeout(openSocket, reconnectDelayMs);
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);

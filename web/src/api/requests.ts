@@ -33,6 +33,10 @@ export interface RequestParams<Query = object> {
   query?: Query;
 }
 
+export function getRowId(row: unknown): string | undefined {
+  return (row as { id?: string }).id;
+}
+
 export async function fetchJson<Body>(
   client: ApiClient,
   path: JsonPath,
@@ -43,21 +47,23 @@ export async function fetchJson<Body>(
   return (await client.get<Body>(url, { params: query, signal })).data;
 }
 
-/** Fetches every page of a list. */
+/** Fetches every page of a list. A row that an insert pushes onto the next page appears once. */
 export async function fetchAllRows<Row>(
   client: ApiClient,
   path: ListPath,
   { id, query }: RequestParams,
 ): Promise<Row[]> {
-  const rows: Row[] = [];
+  const rowsById = new Map<string | Row, Row>();
   for (let page = 1; ; page += 1) {
     const { items, totalCount } = await fetchJson<ListPage<Row>>(client, path, {
       id,
       query: { ...query, page, pageSize: MAX_PAGE_SIZE },
     });
-    rows.push(...items);
+    for (const row of items) {
+      rowsById.set(getRowId(row) ?? row, row);
+    }
     if (page * MAX_PAGE_SIZE >= totalCount) {
-      return rows;
+      return [...rowsById.values()];
     }
   }
 }

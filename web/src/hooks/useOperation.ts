@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { getApiError } from '../../../src/api/errors';
+import { getRejectionCode } from '../../../src/api/errors';
 import {
   postOperation,
   type OperationName,
@@ -27,7 +27,7 @@ interface OperationSender<Name extends OperationName> {
 }
 
 /**
- * Sends `op` to POST /outbox. Sending the same payload after a failure repeats the operation with
+ * Sends `op` to POST /outbox. Sending the same payload after no answer repeats the operation with
  * its id, so a request that timed out after committing is not applied twice.
  */
 export function useOperation<Name extends OperationName>(op: Name): OperationSender<Name> {
@@ -68,8 +68,8 @@ export function useOperation<Name extends OperationName>(op: Name): OperationSen
       }
       return changes;
     } catch (error) {
-      // The server stores a conflict as the operation's outcome, so its id would conflict forever.
-      if (getApiError(error)?.code === 'version_conflict') {
+      // A rejection is final, so the next attempt needs its own id, time and baseVersion.
+      if (getRejectionCode(error)) {
         unconfirmedOperation.current = null;
       }
       throw error;

@@ -37,7 +37,7 @@
   display: flex;
   align-items: center;
   gap: 0.625rem;
-  height: clamp(1.75rem, 3.6vh, 2.25rem);
+  height: clamp(1.5rem, 4.6vh - 0.5625rem, 2.25rem);
   padding: 0 0.625rem;
   border-radius: var(--mantine-radius-md);
   color: var(--mantine-color-blue-1);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Link, NavLink } from 'react-router';
 import { Logo } from '../components/ui/Logo';
 import { useApiQuery, useCurrentUser } from '../hooks';
+import { PendingCount } from './PendingCount';
 import classes from './Sidebar.module.css';
 import { SIDEBAR_SECTIONS } from './sidebarSections';
 import { UserMenu } from './UserMenu';
@@ -32,6 +33,7 @@ export function Sidebar(): ReactNode {
                 <NavLink key={link.path} to={link.path} className={classes.link}>
                   <link.icon size={17} />
                   {link.label}
+                  {link.inboxPath && <PendingCount path={link.inboxPath} />}
                 </NavLink>
               ))}
           </div>

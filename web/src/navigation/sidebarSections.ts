@@ -19,10 +19,17 @@ import {
   UserX,
   type LucideIcon,
 } from 'lucide-react';
+import type { InboxPath } from './PendingCount';
 
 interface SidebarSection {
   title: string;
-  links: { label: string; path: string; icon: LucideIcon; isAdminOnly?: boolean }[];
+  links: {
+    label: string;
+    path: string;
+    icon: LucideIcon;
+    isAdminOnly?: boolean;
+    inboxPath?: InboxPath;
+  }[];
 }
 
 export const SIDEBAR_SECTIONS: SidebarSection[] = [
@@ -31,8 +38,8 @@ export const SIDEBAR_SECTIONS: SidebarSection[] = [
     links: [
       { label: 'Dispatch', path: '/dispatch', icon: SquareKanban },
       { label: 'Jobs', path: '/jobs', icon: ClipboardList },
-      { label: 'Damage', path: '/damage', icon: TriangleAlert },
-      { label: 'Review', path: '/review', icon: Inbox },
+      { label: 'Damage', path: '/damage', icon: TriangleAlert, inboxPath: '/damage-reports' },
+      { label: 'Review', path: '/review', icon: Inbox, inboxPath: '/job-reviews' },
       { label: 'Customers', path: '/customers', icon: Building2 },
     ],
   },

@@ -1,6 +1,6 @@
 body {
   min-height: 100vh;
-  background: var(--page-gradient) fixed;
+  background: var(--page-gradient);
   font-size: var(--mantine-font-size-sm);
 }
 
@@ -15,6 +15,14 @@ body {
   font-size: var(--mantine-font-size-xs);
   letter-spacing: 0;
   text-transform: none;
+}
+
+.mantine-EmptyState-indicator {
+  --empty-state-indicator-size: 1.75rem;
+}
+
+.mantine-EmptyState-description {
+  text-wrap: balance;
 }
 
 .mantine-InputWrapper-label {

@@ -16,17 +16,20 @@ import type { Column, SortState } from './columns';
 import { ExportButton } from './ExportButton';
 import type { Filter } from './FilterControl';
 import { ListFilters } from './ListFilters';
-import { PAGE_SIZE, PageControls } from './PageControls';
+import { PageControls } from './PageControls';
 import classes from './Table.module.css';
 import { TableGrid } from './TableGrid';
 import { TableSkeleton } from './TableSkeleton';
 import { useListState } from './useListState';
 import { useRowSelection } from './useRowSelection';
 
+const FULL_PAGE_SIZE = 50;
+const SECTION_PAGE_SIZE = 10;
+
 interface Props<Path extends ListPath> {
   /** Names the table and its CSV file, such as "Customers". */
   name: string;
-  /** Shows `name` as a heading, for a table that is one section of a page. */
+  /** Shows `name` as a heading and fewer rows, for a table that is one section of a page. */
   hasTitle?: boolean;
   path: Path;
   /** Replaces `{id}` in `path`. */
@@ -64,6 +67,7 @@ export function DataTable<Path extends ListPath>({
   renderSelectionActions,
 }: Props<Path>): ReactNode {
   const { client } = useSession();
+  const pageSize = hasTitle ? SECTION_PAGE_SIZE : FULL_PAGE_SIZE;
   const cardRef = useRef<HTMLDivElement>(null);
   const list = useListState({
     filters,
@@ -79,7 +83,7 @@ export function DataTable<Path extends ListPath>({
   };
   const pageQuery = useApiQuery(path, {
     id,
-    query: { ...query, page: list.page, pageSize: PAGE_SIZE } as QueryParams<Path>,
+    query: { ...query, page: list.page, pageSize } as QueryParams<Path>,
     keepsPreviousData: true,
   });
   const page = pageQuery.data as ListPage<ListRow<Path>> | undefined;
@@ -112,7 +116,14 @@ export function DataTable<Path extends ListPath>({
             getRowPath={getRowPath}
             onSort={list.setSort}
           />
-          <PageControls page={list.page} totalCount={page.totalCount} onChange={changePage} />
+          {(!hasTitle || page.totalCount > page.items.length) && (
+            <PageControls
+              page={list.page}
+              pageSize={pageSize}
+              totalCount={page.totalCount}
+              onChange={changePage}
+            />
+          )}
         </>
       );
     }

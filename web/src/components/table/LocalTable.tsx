@@ -2,9 +2,11 @@ import { Box, Group, Paper, Text, Title } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import type { Column } from './columns';
 import { ExportButton } from './ExportButton';
-import { PAGE_SIZE, PageControls } from './PageControls';
+import { PageControls } from './PageControls';
 import classes from './Table.module.css';
 import { TableGrid } from './TableGrid';
+
+const PAGE_SIZE = 50;
 
 interface Props<Row> {
   title: string;
@@ -46,7 +48,14 @@ export function LocalTable<Row>({
           {emptyMessage}
         </Text>
       )}
-      {isPaged && <PageControls page={page} totalCount={rows.length} onChange={setPage} />}
+      {isPaged && (
+        <PageControls
+          page={page}
+          pageSize={PAGE_SIZE}
+          totalCount={rows.length}
+          onChange={setPage}
+        />
+      )}
       {footer && (
         <Box px="md" py="sm" className={classes.dividedRow}>
           {footer}

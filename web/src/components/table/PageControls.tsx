@@ -3,18 +3,17 @@ import { useEffect, type ReactNode } from 'react';
 import { formatDecimal } from '../../../../src/domain/numbers';
 import classes from './Table.module.css';
 
-export const PAGE_SIZE = 50;
-
 interface Props {
   page: number;
+  pageSize: number;
   totalCount: number;
   onChange(page: number): void;
 }
 
-export function PageControls({ page, totalCount, onChange }: Props): ReactNode {
-  const pageCount = Math.ceil(totalCount / PAGE_SIZE);
-  const firstRow = (page - 1) * PAGE_SIZE + 1;
-  const lastRow = Math.min(page * PAGE_SIZE, totalCount);
+export function PageControls({ page, pageSize, totalCount, onChange }: Props): ReactNode {
+  const pageCount = Math.ceil(totalCount / pageSize);
+  const firstRow = (page - 1) * pageSize + 1;
+  const lastRow = Math.min(page * pageSize, totalCount);
 
   // The last page disappears when its rows leave the list.
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { Checkbox } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { getRowKey, type Column, type SortState } from './columns';
+import { getRowId } from '../../api/requests';
+import type { Column, SortState } from './columns';
 import { HeaderCell } from './HeaderCell';
 import classes from './Table.module.css';
 import { TableRow } from './TableRow';
@@ -57,9 +58,9 @@ export function TableGrid<Row>({
           </tr>
         </thead>
         <tbody>
-          {rows.map(row => (
+          {rows.map((row, index) => (
             <TableRow
-              key={getRowKey(row)}
+              key={getRowId(row) ?? index}
               row={row}
               columns={visibleColumns}
               path={getRowPath?.(row)}

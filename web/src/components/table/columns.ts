@@ -48,8 +48,3 @@ export function formatCell(
       return String(value);
   }
 }
-
-/** Identifies a row by its `id`, or by its content when it has none. */
-export function getRowKey(row: unknown): string {
-  return (row as { id?: string }).id ?? JSON.stringify(row);
-}

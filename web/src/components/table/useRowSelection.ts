@@ -1,5 +1,5 @@
 import { useMap } from '@mantine/hooks';
-import { getRowKey } from './columns';
+import { getRowId } from '../../api/requests';
 
 export interface RowSelection<Row> {
   rows: Row[];
@@ -27,4 +27,8 @@ export function useRowSelection<Row>(visibleRows: Row[]): RowSelection<Row> {
     },
     clearSelection: () => selectedRows.clear(),
   };
+}
+
+function getRowKey(row: unknown): string {
+  return getRowId(row) ?? JSON.stringify(row);
 }

@@ -20,7 +20,7 @@ export function EmptyState({ icon: Icon = Inbox, action, ...content }: EmptyStat
       px="md"
       py={40}
     >
-      {action && <MantineEmptyState.Actions>{action}</MantineEmptyState.Actions>}
+      {action && <MantineEmptyState.Actions mt={6}>{action}</MantineEmptyState.Actions>}
     </MantineEmptyState>
   );
 }

@@ -51,7 +51,7 @@ export function SignInScreen(): ReactNode {
           {...form.getInputProps('password')}
         />
       </Form>
-      <Text c="dimmed">Need an account or a new password? Ask your administrator.</Text>
+      <Text c="dimmed">Forgot your password? Ask your administrator.</Text>
     </SignedOutLayout>
   );
 }

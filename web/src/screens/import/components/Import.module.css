@@ -1,6 +1,12 @@
 .wizard {
-  max-width: 68rem;
+  max-width: 72rem;
   outline: none;
+}
+
+.stepper {
+  --stepper-outline-color: var(--mantine-color-white);
+
+  max-width: 42rem;
 }
 
 .kindCard {

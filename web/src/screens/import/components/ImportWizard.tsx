@@ -32,7 +32,7 @@ export function ImportWizard({ kind, onKindChange, onRestart }: Props): ReactNod
 
   return (
     <Stack ref={rootRef} tabIndex={-1} className={classes.wizard}>
-      <Stepper active={completedStepCount} size="sm" iconSize={30} maw="42rem">
+      <Stepper active={completedStepCount} size="sm" iconSize={30} className={classes.stepper}>
         <Stepper.Step label="Choose a file" />
         <Stepper.Step label="Match columns" />
         <Stepper.Step label="Review and import" />

@@ -41,7 +41,7 @@ export function PreviewSummary({ preview, errorLineCount }: Props): ReactNode {
       {figures.map(({ count, label, note, color }) => (
         <Paper key={label} withBorder p="md">
           <Text fw={700} c={count > 0 ? color : undefined}>
-            <Text span fz="h1" fw={900} lh={1.1}>
+            <Text span fz="h1" fw={900} lh={1.1} mr={4}>
               {formatDecimal(count)}
             </Text>{' '}
             {label}

@@ -50,6 +50,22 @@ export const CELL_PARSERS: Record<FieldType, CellParser> = {
   },
 };
 
+export type CellReader = (cell: Cell, type: FieldType) => FieldValue | null;
+
+/** The reader caches dates, which are slow to parse and repeat throughout a file. */
+export function createCellReader(notation: Notation): CellReader {
+  const dates = new Map<Cell, FieldValue | null>();
+  return (cell, type) => {
+    const { parseCell } = CELL_PARSERS[type];
+    if (type !== 'date') {
+      return parseCell(cell, notation);
+    }
+    const date = dates.get(cell) ?? parseCell(cell, notation);
+    dates.set(cell, date);
+    return date;
+  };
+}
+
 /** Whether the cell is empty, or holds a word that stands for an empty cell. */
 export function isBlankCell(cell: Cell, type: FieldType): boolean {
   const isText = type === 'text' || type === 'identifier';

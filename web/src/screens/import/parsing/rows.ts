@@ -1,5 +1,11 @@
 import type { KindDefinition } from '../kinds';
-import { CELL_PARSERS, isBlankCell, type FieldValue } from './cells';
+import {
+  CELL_PARSERS,
+  createCellReader,
+  isBlankCell,
+  type CellReader,
+  type FieldValue,
+} from './cells';
 import { countFilledCells, type Cell, type ColumnMapping } from './columnMapping';
 import type { Notation } from './notation';
 import type { Sheet } from './readSheets';
@@ -32,6 +38,7 @@ export function parseRows(
 ): ParsedRows {
   const headers: Cell[] | undefined = sheet.rows[sheet.headerIndex];
   const headerText = headers?.join();
+  const readCell = createCellReader(notation);
   const rowsByIdentity = new Map<string, ImportRow>();
   const errors: RowError[] = [];
 
@@ -49,7 +56,7 @@ export function parseRows(
       errors.push({ line, message: shapeError });
       return;
     }
-    const { values, cellErrors } = parseCells(cells, kind, mapping, notation);
+    const { values, cellErrors } = parseCells(cells, kind, mapping, readCell);
     if (cellErrors.length > 0) {
       errors.push(...cellErrors.map(error => ({ ...error, line })));
       return;
@@ -86,7 +93,7 @@ function parseCells(
   cells: Cell[],
   kind: KindDefinition,
   mapping: ColumnMapping,
-  notation: Notation,
+  readCell: CellReader,
 ): { values: ImportRow['values']; cellErrors: Omit<RowError, 'line'>[] } {
   const values: ImportRow['values'] = {};
   const cellErrors: Omit<RowError, 'line'>[] = [];
@@ -100,10 +107,13 @@ function parseCells(
       }
       continue;
     }
-    const { parseCell, correction } = CELL_PARSERS[type];
-    const value = parseCell(cell, notation);
+    const value = readCell(cell, type);
     if (value === null) {
-      cellErrors.push({ field: label, value: String(cell), message: correction });
+      cellErrors.push({
+        field: label,
+        value: String(cell),
+        message: CELL_PARSERS[type].correction,
+      });
     } else {
       values[key] = value;
     }
