@@ -62,6 +62,17 @@ func TestUpdateClearsNullFields(t *testing.T) {
 	require.Nil(t, actual.OwnerCustomerID)
 }
 
+func TestMachineCannotReturnToServiceWhileACallMarksItDown(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	machineID := shop.CreateMachine("U-104").ID
+	shop.CreateCall(machineID, apitest.Object{"isMachineDown": true})
+
+	actual := updateMachine(shop, machineID, apitest.Object{"status": "in_service"})
+
+	require.Equal(t, openapi.MachineStatusDown, actual.Status)
+}
+
 func TestMachineOfAnotherCompanyIsNotFound(t *testing.T) {
 	t.Parallel()
 	shop := apitest.NewShop(t)

@@ -162,3 +162,17 @@ func TestReadingHistoryIsPagedNewestFirst(t *testing.T) {
 	require.Len(t, lastPage.Readings, 1)
 	require.Nil(t, lastPage.NextCursor)
 }
+
+func TestReadingListIncludesVoidedReadingsNewestFirst(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	machineID := shop.CreateMachine("U-104").ID
+	recordReading(shop, machineID, 1200, -day)
+	expected := recordReading(shop, machineID, 12100, 0).Readings
+	shop.Technician.ApplyOperation("voidReading", apitest.Object{"readingId": expected[0].ID})
+
+	actual := apitest.DecodeBody[openapi.ReadingList](shop.Dispatcher.Get("/readings?machineId=" + machineID.String()))
+
+	expected[0].IsVoided = true
+	require.Equal(t, expected, actual.Items)
+}

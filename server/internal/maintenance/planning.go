@@ -39,12 +39,13 @@ var scheduleSortColumns = map[openapi.ScheduleSort][]string{
 }
 
 // ListUpcomingServices returns one page of the schedules that have an open job or are expected to be due within
-// params.WithinDays. Without a usage forecast, a schedule is upcoming in the last tenth of its hours.
+// params.WithinDays. Without a usage forecast, a schedule is upcoming in the last tenth of its hours. A schedule
+// that a larger open job includes is omitted, so that each job is listed once.
 func ListUpcomingServices(
 	ctx context.Context, db *database.DB, actor database.Actor, params openapi.ListUpcomingServicesParams,
 ) (openapi.SchedulePage, error) {
 	matches, totalCount, err := database.QueryPage[struct{ ID uuid.UUID }](ctx, db, database.PageQuery{
-		SQL: `SELECT schedule.id` + overviewSourceSQL + ` AND is_active
+		SQL: `SELECT schedule.id` + overviewSourceSQL + ` AND is_active AND (job.id IS NULL OR job.own_schedule_id = schedule.id)
 			AND (job.id IS NOT NULL OR ` + expectedDateSQL + ` <= ` + todaySQL + ` + @withinDays::integer
 				OR @withinDays > 0 AND coalesce(average_daily_hours, 0) = 0 AND next_due_hours - last_meter_hours <= interval_hours / 10)
 			AND (cardinality(@patterns::text[]) = 0 OR search_text || ' ' || template.name ILIKE ALL (@patterns))

@@ -58,10 +58,24 @@ func TestIncludedServiceShowsTheLargerJob(t *testing.T) {
 	shop.addNestedSchedules()
 	shop.recordReading(500)
 
-	upcoming := shop.listUpcoming("withinDays=0&search=u-104+250-hour")
+	require.Equal(t, "500-hour service", shop.getDetail().Schedules[0].OpenJob.Name)
+}
 
-	require.Len(t, upcoming, 1)
-	require.Equal(t, "500-hour service", upcoming[0].OpenJob.Name)
+func TestJobOfSeveralSchedulesIsListedOnce(t *testing.T) {
+	shop := newFixture(t)
+	shop.addNestedSchedules()
+
+	shop.recordReading(500)
+
+	require.Len(t, shop.listUpcoming("withinDays=30"), 1)
+}
+
+func TestUpcomingServicesAreSearchedByMachineAndTemplate(t *testing.T) {
+	shop := newFixture(t)
+	shop.createDueJob()
+
+	require.Len(t, shop.listUpcoming("withinDays=0&search=u-104+250-HOUR"), 1)
+	require.Empty(t, shop.listUpcoming("withinDays=0&search=u-104+annual"))
 }
 
 func TestAssigneeFilterFollowsTheOpenJob(t *testing.T) {

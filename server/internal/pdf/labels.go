@@ -3,6 +3,7 @@ package pdf
 import (
 	"fmt"
 	"image/color"
+	"slices"
 	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
@@ -117,11 +118,13 @@ func drawLabelText(document *fpdf.Fpdf, label UnitLabel, left, middle, width flo
 	}
 }
 
+// drawTruncatedLine elides the middle of text that exceeds width, because unit numbers and serials differ at the end.
 func drawTruncatedLine(document *fpdf.Fpdf, text string, left, baseline, width float64) {
 	line := strings.ReplaceAll(sanitizeText(text), "\n", " ")
 	for characters := []rune(line); document.GetStringWidth(line) > width; {
-		characters = characters[:len(characters)-1]
-		line = string(characters) + "…"
+		middleIndex := len(characters) / 2
+		characters = slices.Delete(characters, middleIndex, middleIndex+1)
+		line = string(characters[:middleIndex]) + "…" + string(characters[middleIndex:])
 	}
 	document.Text(left, baseline, line)
 }

@@ -1,9 +1,11 @@
 import { Button, Menu, Text } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import type { Machine, MachineStatus } from '../../../../../src/api/schema';
 import { ConfirmationDialog } from '../../../components';
 import { useOperation } from '../../../hooks';
+import { showSuccessToast } from '../../../utils/toasts';
 import { NewCallButton } from '../../dispatch/components/NewCallButton';
 import { ActionMenu } from './ActionMenu';
 import { LabelDialog } from './LabelDialog';
@@ -20,8 +22,16 @@ export function MachineActions({ machine, ownerName }: Props): ReactNode {
   const isRetired = machine.status === 'retired';
   const closeDialog = (): void => setDialog(null);
 
-  function setStatus(status: MachineStatus, successMessage: string): void {
-    updateMachine.trySend({ machineId: machine.id, status }, { successMessage });
+  async function setStatus(status: MachineStatus, successMessage: string): Promise<void> {
+    const changes = await updateMachine.trySend({ machineId: machine.id, status });
+    if (changes?.machines[0].status === status) {
+      showSuccessToast(successMessage);
+    } else if (changes) {
+      notifications.show({
+        color: 'yellow',
+        message: 'An open call marks this machine down. Complete or edit that call first.',
+      });
+    }
   }
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Machine } from '../../../../../src/api/schema';
 import { FieldGrid, RecordLink, Section } from '../../../components';
-import { useFormatters } from '../../../hooks';
 
 interface Props {
   machine: Machine;
@@ -9,7 +8,6 @@ interface Props {
 }
 
 export function MachineSection({ machine, ownerName }: Props): ReactNode {
-  const { formatDate } = useFormatters();
   const owner = machine.ownerCustomerId ? (
     <RecordLink to={`/customers/${machine.ownerCustomerId}`}>{ownerName}</RecordLink>
   ) : (
@@ -25,7 +23,6 @@ export function MachineSection({ machine, ownerName }: Props): ReactNode {
           { label: 'Year', value: machine.year },
           { label: 'Serial', value: machine.serial },
           { label: 'Owner', value: owner },
-          { label: 'Added', value: formatDate(machine.createdAt) },
         ]}
       />
     </Section>

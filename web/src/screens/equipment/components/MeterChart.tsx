@@ -43,8 +43,14 @@ export function MeterChart({ readings }: Props): ReactNode {
         tickFormatter: formatTime,
         padding: { left: 8, right: 8 },
       }}
-      yAxisProps={{ domain: ['auto', 'auto'], tickCount: 4, width: 'auto' }}
-      tooltipProps={{ labelFormatter: formatTime }}
+      yAxisProps={{
+        domain: ['auto', 'auto'],
+        niceTicks: 'snap125',
+        width: 64,
+        padding: { top: 8 },
+      }}
+      // The label is undefined while no point is active.
+      tooltipProps={{ labelFormatter: time => time && formatTime(time) }}
     />
   );
 }

@@ -46,6 +46,7 @@ export function ReadingTable({ machineId }: Props): ReactNode {
   return (
     <DataTable
       name="Meter readings"
+      hasTitle
       path="/readings"
       query={{ machineId }}
       urlPrefix="readings."

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { Machine, ScheduleOverview } from '../../../../../src/api/schema';
+import type { Machine, PmSchedule, ScheduleOverview } from '../../../../../src/api/schema';
 import { formatInterval } from '../../../../../src/domain/nextDue';
 import { formatHours } from '../../../../../src/domain/numbers';
 import { LocalTable, type Column } from '../../../components';
@@ -41,7 +41,7 @@ export function ScheduleTable({ machine, overviews }: Props): ReactNode {
       format: 'date',
       getValue: ({ schedule }) => schedule.lastDoneAt,
       render: ({ schedule }) => (
-        <CaptionedCell caption={describeLastDoneHours(schedule.lastDoneHours)}>
+        <CaptionedCell caption={describeLastDoneHours(schedule)}>
           {formatDate(schedule.lastDoneAt!)}
         </CaptionedCell>
       ),
@@ -97,11 +97,11 @@ function describeInterval({ schedule }: ScheduleOverview): string {
   return `Every ${formatInterval(schedule.intervalHours, schedule.intervalDays)}`;
 }
 
-function describeLastDoneHours(hours: number | null): string {
-  if (hours === null) {
+function describeLastDoneHours({ intervalHours, lastDoneHours }: PmSchedule): string {
+  if (intervalHours === null || lastDoneHours === null) {
     return '';
   }
-  return hours < 0 ? 'On the old meter' : `At ${formatHours(hours)}`;
+  return lastDoneHours < 0 ? 'On the old meter' : `At ${formatHours(lastDoneHours)}`;
 }
 
 function listIncludedNames({ schedule }: ScheduleOverview, overviews: ScheduleOverview[]): string {

@@ -4,8 +4,14 @@ import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
 import { useState, type ClipboardEvent, type KeyboardEvent, type ReactNode } from 'react';
 import type { TemplateItem } from '../../../../../src/api/schema';
 import { createItem, removeBlankItems, type TemplateValues } from '../templateValues';
+import classes from './TemplateItemFields.module.css';
 
-const ICON_BUTTON_PROPS = { variant: 'subtle', color: 'gray', size: 'input-sm' } as const;
+const ICON_BUTTON_PROPS = {
+  variant: 'subtle',
+  color: 'gray',
+  size: 'input-sm',
+  className: classes.itemButton,
+} as const;
 
 interface Props {
   form: UseFormReturnType<TemplateValues>;

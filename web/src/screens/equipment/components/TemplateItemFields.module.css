@@ -1,0 +1,4 @@
+.itemButton:disabled {
+  background: none;
+  opacity: 0.4;
+}
