@@ -1957,8 +1957,11 @@ components:
             $ref: "#/components/schemas/Id"
         billingType:
           $ref: "#/components/schemas/NonBillableType"
-        isDamageWaived:
-          type: boolean
+        waivedDamageJobIds:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/Id"
     UndoNonBillablePayload:
       x-minimum-role: dispatcher
       type: object

@@ -146,7 +146,8 @@ components:
             items: { $ref: '#/components/schemas/Id' },
           }
         billingType: { $ref: '#/components/schemas/NonBillableType' }
-        isDamageWaived: { type: boolean }
+        waivedDamageJobIds:
+          { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Id' } }
     UndoNonBillablePayload:
       x-minimum-role: dispatcher
       type: object

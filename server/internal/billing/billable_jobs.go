@@ -16,11 +16,14 @@ const (
 	machineTitleExpression = `concat_ws(' · ', machine.unit_number, nullif(machine.description, ''),
 		nullif(btrim(machine.make || ' ' || machine.model), ''), 'Serial ' || nullif(machine.serial, ''))`
 
-	// joinMachineAndCustomer takes the job's customer record, else the one with the name typed on the
-	// call, else the machine's owner. Outer joins let PostgreSQL skip the tables when it only counts rows.
+	// joinMachineAndCustomer takes the customer already invoiced for the job, else the job's customer record,
+	// the one with the name typed on the call, or the machine's owner. Outer joins let PostgreSQL skip the
+	// tables when it only counts rows.
 	joinMachineAndCustomer = `
 		LEFT JOIN machines AS machine ON (machine.company_id, machine.id) = (job.company_id, job.machine_id)
 		LEFT JOIN customers AS customer ON customer.company_id = job.company_id AND customer.id = coalesce(
+			(SELECT customer_id FROM invoices WHERE company_id = job.company_id AND job_id = job.id AND status <> 'void'
+				ORDER BY created_at DESC LIMIT 1),
 			job.customer_id,
 			(SELECT id FROM customers WHERE company_id = job.company_id AND lower(name) = lower(job.customer_name)),
 			machine.owner_customer_id)`

@@ -119,6 +119,17 @@ func TestSecondInvoiceHoldsOnlyTheLateLabor(t *testing.T) {
 	require.EqualValues(t, 60_00, shop.draftInvoice(jobID, nil).TotalCents)
 }
 
+func TestLateWorkIsBilledToTheCustomerOfTheFirstInvoice(t *testing.T) {
+	t.Parallel()
+	shop := newShop(t)
+	jobID, expectedCustomerID := shop.createCompletedCall(), shop.CreateCustomer("Delta Roofing").ID
+	shop.issueDraft(shop.draftInvoice(jobID, object{"customerId": expectedCustomerID}))
+
+	shop.newOfflinePhone().ApplyOperation("addPart", apitest.BuildPartPayload(jobID, nil))
+
+	require.Equal(t, expectedCustomerID, shop.draftInvoice(jobID, nil).CustomerID)
+}
+
 func TestLatePartIsAddedToTheExistingDraft(t *testing.T) {
 	t.Parallel()
 	shop := newShop(t)

@@ -69,7 +69,8 @@ func TestMarkingInternalDoesNotWaiveDamageImplicitly(t *testing.T) {
 func TestWaivingDamageMarksItReviewed(t *testing.T) {
 	t.Parallel()
 	shop := newShop(t)
-	payload := object{"jobIds": []uuid.UUID{shop.createDamageCall()}, "billingType": "internal", "isDamageWaived": true}
+	jobIDs := []uuid.UUID{shop.createDamageCall()}
+	payload := object{"jobIds": jobIDs, "billingType": "internal", "waivedDamageJobIds": jobIDs}
 
 	changes := shop.Dispatcher.ApplyOperation("markJobsNonBillable", payload)
 

@@ -51,6 +51,18 @@ func TestDraftRequiresACustomerRecord(t *testing.T) {
 	shop.requireRejection("draftInvoice", buildDraftPayload(jobID, nil), openapi.ErrorCodeCustomerRequired)
 }
 
+func TestDraftTakesTheTermsOfItsNewCustomer(t *testing.T) {
+	t.Parallel()
+	shop := newShop(t)
+	draft, customerID := shop.createDraft(100_00), uuid.New()
+	shop.Dispatcher.ApplyOperation("saveCustomer", object{"id": customerID, "name": "Delta Roofing", "paymentTermsDays": 10})
+
+	shop.Dispatcher.ApplyOperation("updateInvoiceDraft",
+		object{"invoiceId": draft.ID, "customerId": customerID, "customerReference": "", "note": ""})
+
+	require.Equal(t, 10, shop.getInvoice(draft.ID).PaymentTermsDays)
+}
+
 func TestOnlyALaborEntryOverTenHoursIsFlagged(t *testing.T) {
 	t.Parallel()
 	for duration, expected := range map[time.Duration]bool{600 * time.Minute: false, 601 * time.Minute: true} {

@@ -3,6 +3,7 @@ package billing
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -27,7 +28,7 @@ func MarkJobsNonBillable(ctx context.Context, tx *database.CompanyTx, payload op
 			return err
 		}
 		decision := settlement{billingType: openapi.BillingType(payload.BillingType)}
-		if job.HasUndecidedDamage && openapi.GetValue(payload.IsDamageWaived) {
+		if job.HasUndecidedDamage && slices.Contains(openapi.GetValue(payload.WaivedDamageJobIds), jobID) {
 			decision.damageDecision = new(openapi.DamageDecisionWaived)
 		}
 		if err := settleJob(ctx, tx, job, decision); err != nil {

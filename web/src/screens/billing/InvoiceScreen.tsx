@@ -21,7 +21,7 @@ export function InvoiceScreen(): ReactNode {
         <Page
           title={formatInvoiceTitle(invoice)}
           parent={{ label: 'Invoices', path: '/invoices' }}
-          badges={<InvoiceStatusBadge status={invoice.status} />}
+          badges={invoice.status !== 'draft' && <InvoiceStatusBadge status={invoice.status} />}
           actions={
             invoice.status === 'draft' ? (
               <DraftActions draft={invoice} />

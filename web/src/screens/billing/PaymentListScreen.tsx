@@ -40,7 +40,6 @@ const COLUMNS: Column<Payment>[] = [
   {
     header: 'Left as credit',
     format: 'money',
-    visibility: 'wide',
     getValue: payment => payment.unappliedCents || null,
   },
   { header: 'Amount', format: 'money', getValue: payment => payment.amountCents },

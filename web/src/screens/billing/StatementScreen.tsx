@@ -1,7 +1,8 @@
+import { format, parseISO, subMonths } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { DownloadButton, Page, QueryView, RecordLink, Section } from '../../components';
-import { useApiQuery, useCompany, useFormatters } from '../../hooks';
+import { useApiQuery, useCompany } from '../../hooks';
 import { AgingSummary } from './components/AgingSummary';
 import { AmountSummary } from './components/AmountSummary';
 import { DialogButton } from './components/DialogButton';
@@ -10,11 +11,14 @@ import { PaymentDialog } from './components/PaymentDialog';
 import { PeriodInputs } from './components/PeriodInputs';
 import { useDateParam } from './useDateParam';
 
+const DEFAULT_MONTH_COUNT = 3;
+
 export function StatementScreen(): ReactNode {
   const { id } = useParams();
-  const { formatInTimeZone } = useFormatters();
   const to = useDateParam('to', useCompany().companyDate);
-  const [defaultFromDate] = useState(formatInTimeZone(to.date, 'yyyy-01-01'));
+  const [defaultFromDate] = useState(
+    format(subMonths(parseISO(to.date), DEFAULT_MONTH_COUNT), 'yyyy-MM-01'),
+  );
   const from = useDateParam('from', defaultFromDate);
   const period = { from: from.date, to: to.date };
   const isPeriodValid = from.date <= to.date;

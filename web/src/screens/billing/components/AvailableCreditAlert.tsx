@@ -1,4 +1,5 @@
 import { Alert, Button, Group } from '@mantine/core';
+import { Banknote } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Invoice } from '../../../../../src/api/schema';
 import { useApiQuery, useFormatters, useOperation } from '../../../hooks';
@@ -17,7 +18,7 @@ export function AvailableCreditAlert({ invoice }: Props): ReactNode {
   const amountCents = Math.min(balance.availableCreditCents, invoice.balanceCents);
 
   return (
-    <Alert color="blue">
+    <Alert color="green" icon={<Banknote size={18} />}>
       <Group justify="space-between" wrap="nowrap">
         This customer has {formatMoney(balance.availableCreditCents)} in credit.
         <Button

@@ -39,7 +39,7 @@ export function InvoiceAlerts({ invoice }: Props): ReactNode {
         </Alert>
       )}
       {billableJob && (
-        <Alert color="yellow">
+        <Alert {...warningProps}>
           <Group justify="space-between" wrap="nowrap">
             Not on this invoice: {formatUnbilledWork(billableJob) || 'damage'}, recorded on the job
             since it was drafted.

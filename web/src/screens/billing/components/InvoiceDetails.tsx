@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Invoice } from '../../../../../src/api/schema';
 import { FieldGrid, RecordLink, Section } from '../../../components';
@@ -19,18 +20,13 @@ export function InvoiceDetails({ invoice }: Props): ReactNode {
       value: (
         <>
           <RecordLink to={`/customers/${invoice.customerId}`}>{invoice.customerName}</RecordLink>
-          <div>{invoice.customerAddress}</div>
+          <Text>{invoice.customerAddress}</Text>
         </>
       ),
     },
     {
       label: 'Job',
-      value: (
-        <>
-          <RecordLink to={`/jobs/${invoice.jobId}`}>{invoice.jobTitle}</RecordLink>
-          <div>{invoice.machineTitle}</div>
-        </>
-      ),
+      value: <RecordLink to={`/jobs/${invoice.jobId}`}>{invoice.jobTitle}</RecordLink>,
     },
     { label: 'PO or contract', value: invoice.customerReference },
     { label: 'Issued', value: invoice.issueDate && formatDate(invoice.issueDate) },
@@ -41,6 +37,7 @@ export function InvoiceDetails({ invoice }: Props): ReactNode {
       label: 'In the PDF',
       value: invoice.damagePhotoCount > 0 && formatCount(invoice.damagePhotoCount, 'damage photo'),
     },
+    { label: 'Machine', value: invoice.machineTitle, isFullWidth: true },
     { label: 'Work performed', value: invoice.note, isFullWidth: true },
     {
       label: 'Emailed to',

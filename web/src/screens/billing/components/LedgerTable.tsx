@@ -34,9 +34,9 @@ function buildColumns(hasInvoiceLinks: boolean): Column<LedgerEntry>[] {
           description
         ),
     },
-    { header: 'Actions', render: renderActions },
     { header: 'Amount', format: 'money', width: 130, getValue: entry => entry.amountCents },
     { header: 'Balance', format: 'money', width: 130, getValue: entry => entry.balanceCents },
+    { header: 'Actions', width: 160, render: renderActions },
   ];
 }
 

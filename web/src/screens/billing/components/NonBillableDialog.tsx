@@ -21,7 +21,11 @@ export function NonBillableDialog({ jobs, billingType, onMarked, onClose }: Prop
 
   async function submitJobs(): Promise<void> {
     await markJobs.send(
-      { jobIds: jobs.map(job => job.id), billingType, isDamageWaived },
+      {
+        jobIds: jobs.map(job => job.id),
+        billingType,
+        waivedDamageJobIds: damagedJobs.map(job => job.id),
+      },
       { successMessage: `${subject} marked ${billingType}` },
     );
     onMarked?.();

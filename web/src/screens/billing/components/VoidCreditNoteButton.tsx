@@ -11,7 +11,7 @@ export function VoidCreditNoteButton({ creditNoteId }: Props): ReactNode {
   const voidCreditNote = useOperation('voidCreditNote');
 
   return (
-    <DialogButton label="Void" variant="subtle" color="red" size="compact-sm">
+    <DialogButton label="Void…" size="compact-sm">
       {onClose => (
         <VoidDialog
           documentName="credit note"

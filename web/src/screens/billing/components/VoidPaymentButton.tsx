@@ -11,7 +11,7 @@ export function VoidPaymentButton({ paymentId }: Props): ReactNode {
   const voidPayment = useOperation('voidPayment');
 
   return (
-    <DialogButton label="Void" variant="subtle" color="red" size="compact-sm">
+    <DialogButton label="Void…" size="compact-sm">
       {onClose => (
         <VoidDialog
           documentName="payment"
