@@ -2269,7 +2269,6 @@ components:
         - number
         - unitNumber
         - customerName
-        - status
         - closedAt
     JobSummary:
       description: "`title` is a call's complaint or a PM job's name."

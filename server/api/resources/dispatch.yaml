@@ -73,7 +73,7 @@ components:
       description: A status, every open job, or every open job without an assignee.
       type: string
       enum: [open, unassigned, new, assigned, due, in_progress, on_hold, completed, cancelled]
-    JobSort: { type: string, enum: [createdAt, number, unitNumber, customerName, status, closedAt] }
+    JobSort: { type: string, enum: [createdAt, number, unitNumber, customerName, closedAt] }
     JobSummary:
       description: "`title` is a call's complaint or a PM job's name."
       type: object

@@ -19,7 +19,6 @@ var jobSortColumns = map[openapi.JobSort][]string{
 	openapi.JobSortNumber:       {"number", "created_at", "job_id"},
 	openapi.JobSortUnitNumber:   {"unit_number", "created_at", "job_id"},
 	openapi.JobSortCustomerName: {"customer_name", "created_at", "job_id"},
-	openapi.JobSortStatus:       {`status COLLATE "C"`, "created_at", "job_id"},
 	openapi.JobSortClosedAt:     {"coalesce(closed_at, '-infinity')", "job_id"},
 }
 

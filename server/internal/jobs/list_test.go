@@ -55,7 +55,7 @@ func TestJobListSortsByEachColumn(t *testing.T) {
 	f.Clock.AdvanceTime(time.Minute)
 	f.selectJob(f.CreateCall(f.CreateMachine("x-7").ID, apitest.Object{"customerName": "zenith"}).ID).cancelJob()
 
-	for _, sort := range []string{"createdAt", "number", "unitNumber", "customerName", "status", "closedAt"} {
+	for _, sort := range []string{"createdAt", "number", "unitNumber", "customerName", "closedAt"} {
 		require.Equal(t, []int{2, 1}, f.listJobNumbers("order=desc&sort="+sort), sort)
 	}
 }

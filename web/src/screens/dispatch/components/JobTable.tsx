@@ -44,7 +44,6 @@ const COLUMNS: Column<JobSummary>[] = [
   { header: 'Priority', visibility: 'export', getValue: job => PRIORITY_LABELS[job.priority] },
   {
     header: 'Status',
-    sort: 'status',
     getValue: job => JOB_STATUS_LABELS[job.status],
     render: job => (
       <Group gap={4} wrap="nowrap">
