@@ -1,0 +1,19 @@
+import type { ChecklistResult, PmJob } from '../api/schema';
+
+export function listFailedItems(pmJob: PmJob): ChecklistResult[] {
+  return pmJob.checklist.filter(item => item.result === 'fail');
+}
+
+export function countUnansweredItems(pmJob: PmJob): number {
+  return pmJob.checklist.filter(item => item.result === null).length;
+}
+
+export function needsFollowUpCall(pmJob: PmJob): boolean {
+  return pmJob.followUpCallIds.length === 0 && listFailedItems(pmJob).length > 0;
+}
+
+export function formatFailedItems(pmJob: PmJob): string {
+  return listFailedItems(pmJob)
+    .map(item => item.text)
+    .join('; ');
+}

@@ -1,0 +1,59 @@
+import Forklift from 'lucide-react-native/icons/forklift';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackHeader, EmptyState, Screen, SegmentedControl, type Option } from '../../components/ui';
+import { useMachine, useRefresh } from '../../hooks';
+import { theme } from '../../theme';
+import { HistoryTab } from './components/HistoryTab';
+import { MachineStatusBadge } from './components/MachineStatusBadge';
+import { MeterTab } from './components/MeterTab';
+import { SchedulesTab } from './components/SchedulesTab';
+import type { EquipmentScreenProps } from './routes';
+
+type TabName = 'history' | 'meter' | 'schedules';
+
+const TAB_OPTIONS: Option<TabName>[] = [
+  { value: 'history', label: 'History' },
+  { value: 'meter', label: 'Meter' },
+  { value: 'schedules', label: 'Schedules' },
+];
+
+export function MachineDetailScreen({
+  route,
+}: EquipmentScreenProps<'MachineDetail'>): ReactElement {
+  const machine = useMachine(route.params.machineId);
+  const { refreshRecords } = useRefresh();
+  const [selectedTab, setSelectedTab] = useState<TabName>('history');
+
+  if (!machine) {
+    return (
+      <Screen>
+        <BackHeader title="Machine" />
+        <EmptyState
+          icon={Forklift}
+          title="This machine isn’t on your phone"
+          message="It may still be downloading."
+          action={{ label: 'Check again', onPress: refreshRecords }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <BackHeader
+        title={machine.unitNumber}
+        trailing={<MachineStatusBadge status={machine.status} />}
+      />
+      <View style={styles.tabs}>
+        <SegmentedControl options={TAB_OPTIONS} value={selectedTab} onChange={setSelectedTab} />
+      </View>
+      {selectedTab === 'history' && <HistoryTab machine={machine} />}
+      {selectedTab === 'meter' && <MeterTab machine={machine} />}
+      {selectedTab === 'schedules' && <SchedulesTab machine={machine} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
+});

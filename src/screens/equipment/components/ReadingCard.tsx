@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MeterReading } from '../../../api/schema';
+import { SyncMarker } from '../../../components/sync';
+import { AppText, Badge, Card, Touchable } from '../../../components/ui';
+import { useConfirmedAction } from '../../../components/ui/useConfirmedAction';
+import { formatHours } from '../../../domain/numbers';
+import { canVoidReading } from '../../../domain/readings';
+import { useCurrentUser, useSaveOperation, useUser } from '../../../hooks';
+import { theme } from '../../../theme';
+import { formatDate } from '../../../utils/formatDate';
+
+interface Props {
+  reading: MeterReading;
+}
+
+export const ReadingCard = memo(function ReadingCard({ reading }: Props): ReactElement {
+  const user = useCurrentUser();
+  const author = useUser(reading.byUserId);
+  const saveOperation = useSaveOperation();
+  const runConfirmedAction = useConfirmedAction();
+  const { isVoided, replacedMeterHours } = reading;
+  const hoursText = formatHours(reading.hours);
+
+  function voidReading(): Promise<boolean> {
+    return runConfirmedAction({
+      title: `Void ${hoursText}?`,
+      message:
+        'It stays in the history but no longer counts. A PM job that it made due is cancelled unless work has started.',
+      confirmLabel: 'Void reading',
+      successMessage: 'Reading voided',
+      action: () => saveOperation('voidReading', { readingId: reading.id }),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.text}>
+        <AppText
+          variant="heading"
+          color={isVoided ? 'textSecondary' : 'text'}
+          style={isVoided && styles.voided}
+        >
+          {hoursText}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {[formatDate(reading.takenAt), author?.name].filter(Boolean).join(' · ')}
+        </AppText>
+        {replacedMeterHours !== null && (
+          <AppText variant="detail">
+            New meter. The old one read {formatHours(replacedMeterHours)}.
+          </AppText>
+        )}
+        <SyncMarker recordId={reading.id} />
+      </View>
+      {isVoided && <Badge label="Voided" tone="neutral" />}
+      {canVoidReading(reading, user) && (
+        <Touchable aria-label={`Void ${hoursText}`} onPress={voidReading} style={styles.button}>
+          <AppText variant="bodyStrong" color="primary">
+            Void
+          </AppText>
+        </Touchable>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.spacing.md },
+  text: { flex: 1, gap: theme.spacing.xs },
+  voided: { textDecorationLine: 'line-through' },
+  button: { alignItems: 'flex-end', justifyContent: 'center' },
+});
