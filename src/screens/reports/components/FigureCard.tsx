@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card } from '../../../components/ui';
+import { theme } from '../../../theme';
+
+interface Props {
+  label: string;
+  value: string;
+  caption: string;
+}
+
+export function FigureCard({ label, value, caption }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card style={fontScale > theme.maxFontScale.compact ? styles.fullWidth : styles.halfWidth}>
+      <View accessible role="group" aria-label={`${label}: ${value}. ${caption}`}>
+        <AppText variant="display" color="primaryDark">
+          {value}
+        </AppText>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: '40%', paddingRight: theme.spacing.xs },
+  fullWidth: { flexBasis: '100%' },
+});
