@@ -1,17 +1,11 @@
 import { expect } from '@playwright/test';
 import { createCallFixture, fetchMachineCalls } from '../../dev/testing/callFixtures';
 import { createMachine, createTestShop } from '../../dev/testing/testShop';
-import { takePhoto, test } from '../support/phone';
+import { enterText, pressButton, takePhoto, test } from '../support/phone';
 
 const FINDINGS = 'Replaced the holding valve.';
 
-function pressButton(phone, name) {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
 
-function enterText(phone, name, text) {
-  return phone.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function submitNewCall(phone) {
   await pressButton(phone, 'New Call');

@@ -38,6 +38,14 @@ export async function submitSignIn(phone: Page, { email, password }: Credentials
   await phone.getByRole('button', { name: 'Sign in' }).click();
 }
 
+export function pressButton(phone: Page, name: string | RegExp) {
+  return phone.getByRole('button', { name, exact: true }).click();
+}
+
+export function enterText(phone: Page, name: string, text: string) {
+  return phone.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
 /** Presses `captureButton` and answers the camera with a JPEG of 2400 by 1800 pixels. */
 export async function takePhoto(captureButton: Locator) {
   const phone = captureButton.page();

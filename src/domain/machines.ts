@@ -17,10 +17,23 @@ export function lookUpMachines(machines: Machine[], text: string): Machine[] {
     : machines.filter(machine => normalizeText(machine.serial) === key);
 }
 
-/** Returns the machines that contain every word of `text`, in their given order. */
+/**
+ * Returns the machines that contain every word of `text`. Those whose unit number contains the first
+ * word come first, and each group keeps its given order.
+ */
 export function searchMachines(machines: Machine[], text: string): Machine[] {
-  let matches = machines;
-  for (const word of normalizeText(text).split(/\s+/)) {
+  const [firstWord, ...otherWords] = normalizeText(text).split(/\s+/);
+  const unitNumberMatches: Machine[] = [];
+  const otherMatches: Machine[] = [];
+  for (const machine of machines) {
+    // The search text begins with the unit number.
+    const matchIndex = getSearchText(machine).indexOf(firstWord);
+    if (matchIndex >= 0) {
+      (matchIndex < machine.unitNumber.length ? unitNumberMatches : otherMatches).push(machine);
+    }
+  }
+  let matches = unitNumberMatches.concat(otherMatches);
+  for (const word of otherWords) {
     matches = matches.filter(machine => getSearchText(machine).includes(word));
   }
   return matches;

@@ -1,5 +1,5 @@
 import type { JobStatus, Machine, PmJob, Priority, ServiceCall } from '../api/schema';
-import { getNextDue } from './nextDue';
+import { estimateDaysUntilDue } from './schedules';
 
 type SortableCall = Pick<ServiceCall, 'status' | 'priority' | 'dueAt' | 'createdAt'>;
 
@@ -14,8 +14,7 @@ const STATUS_RANKS: Record<JobStatus, number> = {
 };
 const PRIORITY_RANKS: Record<Priority, number> = { urgent: 0, normal: 1, low: 2 };
 
-// Converts overdue hours to days for a machine whose usage is unknown.
-const DEFAULT_DAILY_HOURS = 8;
+
 
 /** Orders by status, priority and due time. Calls without a due time come last, oldest first. */
 export function compareCalls(first: SortableCall, second: SortableCall): number {
@@ -33,7 +32,7 @@ export function sortPmJobs(
   machines: Record<string, Machine | undefined>,
   companyDate: string,
 ): PmJob[] {
-  return sortByKey(pmJobs, job => getDaysRemaining(job, machines[job.machineId], companyDate)).sort(
+  return sortByKey(pmJobs, job => estimateDaysUntilDue({ nextDueHours: job.dueHours, nextDueDate: job.dueDate }, machines[job.machineId], companyDate)).sort(
     (first, second) => STATUS_RANKS[first.status] - STATUS_RANKS[second.status],
   );
 }
@@ -52,7 +51,7 @@ export function sortNewestFirst<Item>(items: Item[], getInstant: (item: Item) =>
   return sortByKey(items, item => -Date.parse(getInstant(item)));
 }
 
-function sortByKey<Item>(items: Item[], getKey: (item: Item) => string | number): Item[] {
+export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string | number): Item[] {
   return items
     .map(item => ({ item, key: getKey(item) }))
     .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
@@ -63,12 +62,4 @@ function getDueTime(call: SortableCall): number {
   return call.dueAt ? Date.parse(call.dueAt) : Number.MAX_SAFE_INTEGER;
 }
 
-function getDaysRemaining(job: PmJob, machine: Machine | undefined, companyDate: string): number {
-  const { hoursRemaining, daysRemaining } = getNextDue(
-    { nextDueHours: job.dueHours, nextDueDate: job.dueDate },
-    machine,
-    companyDate,
-  );
-  const dailyHours = machine?.averageDailyHours || DEFAULT_DAILY_HOURS;
-  return Math.min(daysRemaining ?? Infinity, (hoursRemaining ?? Infinity) / dailyHours);
-}
+

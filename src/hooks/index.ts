@@ -14,3 +14,4 @@ export * from './reports';
 export * from './RuntimeProvider';
 export * from './syncStatus';
 export * from './time';
+export * from './useSchedulesDueSoon';

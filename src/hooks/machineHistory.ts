@@ -8,7 +8,7 @@ import { watchState } from '../sync/watchState';
 import { useAppSelector, useSession } from './context';
 import { useRequest } from './useRequest';
 
-interface Paging {
+export interface Paging {
   hasMore: boolean;
   isLoading: boolean;
   /** The last request's failure, or null. The cached items remain. */

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MACHINE_STATUS_LABELS } from '../../domain/labels';
-import { formatMakeModel } from '../../domain/machines';
-import { formatHours } from '../../domain/numbers';
 import { useMachine } from '../../hooks';
 import { theme } from '../../theme';
-import { AppText, Badge, Card, Divider, FieldGrid, TextButton, WrapRow } from '../ui';
+import { AppText, Badge, Card, Divider, TextButton, WrapRow } from '../ui';
+import { MachineFields } from './MachineFields';
 
 interface Props {
   machineId: string;
+footer?: ReactNode;
 }
 
-export function MachineCard({ machineId }: Props): ReactElement {
+export function MachineCard({ machineId, footer }: Props): ReactElement {
   const navigation = useNavigation();
   const machine = useMachine(machineId);
 
@@ -23,7 +23,7 @@ export function MachineCard({ machineId }: Props): ReactElement {
       </Card>
     );
   }
-  const { unitNumber, description, serial, status, lastMeterHours } = machine;
+  const { unitNumber, description, status } = machine;
   return (
     <Card>
       <WrapRow isJustified>
@@ -40,16 +40,7 @@ export function MachineCard({ machineId }: Props): ReactElement {
       </WrapRow>
       {description !== '' && <AppText>{description}</AppText>}
       <Divider />
-      <FieldGrid
-        fields={[
-          { label: 'Machine', value: formatMakeModel(machine) },
-          { label: 'Serial', value: serial },
-          {
-            label: 'Last meter',
-            value: lastMeterHours === null ? null : formatHours(lastMeterHours),
-          },
-        ]}
-      />
+      <MachineFields machine={machine} />{footer}
     </Card>
   );
 }

@@ -1,46 +1,36 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { fieldLimits } from '../../api/fieldLimits';
-import { getMeterWarning } from '../../domain/meters';
 import { formatHours, parseDecimal } from '../../domain/numbers';
-import { useLatestReading, useSaveOperation, useServerClock } from '../../hooks';
+import { useLatestReading, useSaveOperation } from '../../hooks';
 import { formatDateTime } from '../../utils/formatTime';
-import { FormNumberField, FormSheet, useDialogs } from '../ui';
+import { FormNumberField, FormSheet } from '../ui';
+import { useConfirmReading } from './useConfirmReading';
 
 interface Props {
   machineId: string;
   sourceJobId?: string;
+/** Called before the sheet closes. */
+onSaved?: () => void;
+/** Rendered below the field. */
+children?: ReactNode;
 }
 
 interface ReadingValues {
   hours: string;
 }
 
-export function MeterReadingSheet({ machineId, sourceJobId }: Props): ReactElement {
+export function MeterReadingSheet({ machineId, sourceJobId, onSaved, children }: Props): ReactElement {
   const form = useForm<ReadingValues>({ defaultValues: { hours: '' } });
   const latestReading = useLatestReading(machineId);
-  const clock = useServerClock();
+  const confirmReading = useConfirmReading(machineId);
   const saveOperation = useSaveOperation();
-  const { confirmAction } = useDialogs();
-
-  async function confirmReading(values: ReadingValues): Promise<boolean> {
+  
+async function saveReading(values: ReadingValues): Promise<void> {
     const hours = parseDecimal(values.hours)!;
-    const warning = getMeterWarning(hours, latestReading, clock.getTime());
-    if (warning === null) {
-      return true;
-    }
-    return confirmAction({
-      title: `Save ${formatHours(hours)}?`,
-      message: warning,
-      confirmLabel: 'Save anyway',
-      cancelLabel: 'Change reading',
-    });
-  }
-
-  function saveReading(values: ReadingValues): Promise<void> {
-    const hours = parseDecimal(values.hours)!;
-    return saveOperation('recordReading', { id: generateUuid(), machineId, hours, sourceJobId });
+    await saveOperation('recordReading', { id: generateUuid(), machineId, hours, sourceJobId });
+onSaved?.();
   }
 
   return (
@@ -49,7 +39,7 @@ export function MeterReadingSheet({ machineId, sourceJobId }: Props): ReactEleme
       title="Meter reading"
       submitLabel="Save reading"
       successMessage="Reading saved"
-      confirmSubmit={confirmReading}
+      confirmSubmit={values => confirmReading(parseDecimal(values.hours)!)}
       onSubmit={saveReading}
     >
       <FormNumberField
@@ -65,6 +55,6 @@ export function MeterReadingSheet({ machineId, sourceJobId }: Props): ReactEleme
         requiredMessage="Enter the hours on the meter."
         autoFocus
       />
-    </FormSheet>
+    {children}</FormSheet>
   );
 }

@@ -1,6 +1,7 @@
-import type { ChecklistResult, PmJob, PmSchedule } from '../../api/schema';
+import type { ChecklistResult, PmJob } from '../../api/schema';
 import { isJobOpen, type Job } from '../jobs';
-import { hasItem, indexById, type Records } from '../records';
+import { hasItem, indexById } from '../records';
+import { listCoveredSchedules } from '../schedules';
 import { updatePmJob, type Effects, type OperationContext } from './effects';
 import { closeJob, createJobFields, startJob } from './jobTransitions';
 import { returnMachineToService } from './machineStatus';
@@ -61,7 +62,7 @@ export const pmJobEffects = {
       return {};
     }
     const lastDoneHours = records.machines[pmJob.machineId]?.lastMeterHours ?? null;
-    const schedules = listServicedSchedules(records, pmJob.scheduleId).map(schedule =>
+    const schedules = listCoveredSchedules(records.schedules, pmJob.scheduleId).map(schedule =>
       calculateDueValues({ ...schedule, lastDoneAt: performedAt, lastDoneHours }),
     );
     return {
@@ -78,11 +79,4 @@ function setChecklist(pmJob: PmJob, checklist: ChecklistResult[], context: Opera
   return isOwnJob ? startJob({ ...pmJob, checklist }, context) : { ...pmJob, checklist };
 }
 
-/** Returns the schedule and every schedule that it includes, directly or indirectly. */
-function listServicedSchedules(records: Records, scheduleId: string): PmSchedule[] {
-  const scheduleIds = new Set([scheduleId]);
-  for (const id of scheduleIds) {
-    records.schedules[id]?.includedScheduleIds.forEach(includedId => scheduleIds.add(includedId));
-  }
-  return [...scheduleIds].flatMap(id => records.schedules[id] ?? []);
-}
+

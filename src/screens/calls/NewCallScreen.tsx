@@ -4,7 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 import { UNASSIGNED_OPTION, useTechnicianOptions } from '../../components/jobs';
 import { FormScreen, FormSection, FormSelectField } from '../../components/ui';
 import { lookUpMachines } from '../../domain/machines';
-import { useMachines, useSaveOperation } from '../../hooks';
+import { useCompany, useMachines, useSaveOperation } from '../../hooks';
 import { EMPTY_CALL_VALUES, getCallDetails, type CallValues } from './callForm';
 import { CallFields } from './components/CallFields';
 import { MachineLookupField } from './components/MachineLookupField';
@@ -12,7 +12,8 @@ import type { CallScreenProps } from './routes';
 
 export function NewCallScreen({ route }: CallScreenProps<'NewCall'>): ReactElement {
   const { machineId, sourcePmJobId, complaint = '' } = route.params ?? {};
-  const machines = useMachines();
+  const company = useCompany();
+const machines = useMachines();
   const technicianOptions = useTechnicianOptions();
   const saveOperation = useSaveOperation();
   const machineQuery = machines.find(machine => machine.id === machineId)?.unitNumber ?? '';
@@ -34,13 +35,13 @@ export function NewCallScreen({ route }: CallScreenProps<'NewCall'>): ReactEleme
   return (
     <FormScreen
       form={form}
-      title="New Call"
+      title={sourcePmJobId ? 'Follow-up Call' : 'New Call'}
       submitLabel="Save call"
       successMessage="Call saved. Number pending"
       onSubmit={createCall}
     >
       <FormSection>
-        <MachineLookupField form={form} />
+        <MachineLookupField form={form} defaultCustomerName={sourcePmJobId ? company?.name : undefined} />
       </FormSection>
       <CallFields
         form={form}

@@ -1,4 +1,5 @@
 import type { ServiceCall } from '../../api/schema';
+import { getChangedFields } from '../../utils/getChangedFields';
 
 /** The fields that both createCall and updateCall take. */
 type CallDetails = Pick<
@@ -53,10 +54,5 @@ export function getChangedDetails(
   original: CallDetails,
   edited: CallDetails,
 ): Partial<CallDetails> {
-  const originalDetails: Record<string, unknown> = getCallDetails(original);
-  return Object.fromEntries(
-    Object.entries(getCallDetails(edited)).filter(
-      ([name, value]) => value !== originalDetails[name],
-    ),
-  );
+  return getChangedFields(getCallDetails(original), getCallDetails(edited));
 }

@@ -3,18 +3,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { Button, FormScreen } from '../../components/ui';
-import { useConfirmedAction } from '../../components/ui/useConfirmedAction';
+import { Button, FormScreen, useConfirmedAction } from '../../components/ui';
 import { useCustomer, useMachines, useSaveOperation } from '../../hooks';
 import { getChangedFields } from '../../utils/getChangedFields';
 import { IdentityFields } from './components/IdentityFields';
 import { NameplateFields } from './components/NameplateFields';
-import {
-  EMPTY_MACHINE_VALUES,
-  getMachineDetails,
-  getMachineValues,
-  type MachineValues,
-} from './machineForm';
+import { EMPTY_MACHINE_VALUES, getMachineDetails, getMachineValues, type MachineValues } from './machineForm';
 import type { EquipmentScreenProps } from './routes';
 
 export function MachineFormScreen({ route }: EquipmentScreenProps<'MachineForm'>): ReactElement {

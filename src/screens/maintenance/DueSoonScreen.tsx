@@ -4,7 +4,7 @@ import { ScheduleCard } from '../../components/maintenance/ScheduleCard';
 import { StartServiceButton } from '../../components/maintenance/StartServiceButton';
 import { AppText, BackHeader, CardList, EmptyState, Screen } from '../../components/ui';
 import { DUE_SOON_DAYS } from '../../domain/schedules';
-import { useSchedulesDueSoon } from '../../hooks/useSchedulesDueSoon';
+import { useSchedulesDueSoon } from '../../hooks';
 import { formatCount } from '../../utils/formatCount';
 
 export function DueSoonScreen(): ReactElement {

@@ -1,12 +1,4 @@
-import {
-  endOfMonth,
-  formatISO,
-  parseISO,
-  startOfMonth,
-  startOfYear,
-  subDays,
-  subMonths,
-} from 'date-fns';
+import { endOfMonth, formatISO, parseISO, startOfMonth, startOfYear, subDays, subMonths } from 'date-fns';
 import type { Date } from '../../api/schema';
 
 /** Both dates are inclusive, as yyyy-MM-dd in the company's time zone. */

@@ -1,4 +1,4 @@
-import { minutesInDay } from 'date-fns/constants';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { TechnicianLoad } from '../../api/schema';
 import { formatMinutes } from '../../domain/formatMinutes';
 import { formatDays, formatHours } from '../../domain/numbers';

@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { formatHours } from '../../../domain/numbers';
+import { findJobReading } from '../../../domain/readings';
 import { useSyncMarker } from '../../../hooks';
 import { useOpenModal } from '../../ui';
 import { MeterReadingSheet } from '../MeterReadingSheet';
@@ -10,9 +11,7 @@ import { SummaryRow } from './SummaryRow';
 export function MeterRow({ job, isReadOnly }: JobRowProps): ReactElement {
   const openModal = useOpenModal();
   const syncMarker = useSyncMarker(job.id, 'recordReading');
-  const [latestReading] = job.readings
-    .filter(reading => !reading.isVoided)
-    .sort((first, second) => Date.parse(second.takenAt) - Date.parse(first.takenAt));
+  const latestReading = findJobReading(job);
   const emptyValue = isReadOnly ? 'None' : 'Add';
 
   function openSheet(): void {

@@ -11,9 +11,11 @@ import { MachineSuggestions } from './MachineSuggestions';
 
 interface Props {
   form: UseFormReturn<CallValues>;
+/** The customer of a machine that has no owner. */
+defaultCustomerName?: string;
 }
 
-export function MachineLookupField({ form }: Props): ReactElement {
+export function MachineLookupField({ form, defaultCustomerName = '' }: Props): ReactElement {
   const { control, getFieldState, setValue, trigger } = form;
   const machines = useMachines();
   const query = useWatch({ control, name: 'machineQuery' });
@@ -24,11 +26,11 @@ export function MachineLookupField({ form }: Props): ReactElement {
   // The customer follows the machine's owner until the user enters one.
   useEffect(() => {
     if (!getFieldState('customerName').isDirty) {
-      form.resetField('customerName', { defaultValue: owner?.name ?? '' });
+      form.resetField('customerName', { defaultValue: owner?.name ?? defaultCustomerName });
       setValue('customerId', owner?.id ?? null);
       setValue('customerSiteId', null);
     }
-  }, [form, getFieldState, setValue, owner?.id, owner?.name]);
+  }, [form, getFieldState, setValue, owner?.id, owner?.name, defaultCustomerName]);
 
   // A machine can start to match without any typing, after it is created or synced.
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { JobStatus } from '../../../api/schema';
-import { useTechnicianOptions } from '../../../components/jobs';
+import { TechnicianChip } from '../../../components/jobs';
 import { FilterChip, SearchRow, WrapRow, type Option } from '../../../components/ui';
 import { JOB_STATUS_LABELS } from '../../../domain/labels';
 import type { CallFilters } from '../filters';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function CallFilterBar({ filters, onChange }: Props): ReactElement {
-  const technicianOptions = useTechnicianOptions();
+  
 
   return (
     <>
@@ -27,9 +27,7 @@ export function CallFilterBar({ filters, onChange }: Props): ReactElement {
         onChangeText={searchText => onChange({ ...filters, searchText })}
       />
       <WrapRow>
-        <FilterChip
-          label="Technician"
-          options={[{ value: null, label: 'All technicians' }, ...technicianOptions]}
+        <TechnicianChip
           value={filters.technicianId}
           onChange={technicianId => onChange({ ...filters, technicianId })}
         />

@@ -4,22 +4,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { DispatchJobCard } from '../../../components/jobs';
-import { TechnicianChip } from '../../../components/jobs/assignment/TechnicianChip';
+import { DispatchJobCard, TechnicianChip } from '../../../components/jobs';
 import { ConnectivityBanner, FirstSyncGate } from '../../../components/sync';
-import {
-  AppText,
-  CardList,
-  EmptyState,
-  ListRow,
-  RowGroup,
-  SearchRow,
-  TextButton,
-  WrapRow,
-} from '../../../components/ui';
+import { AppText, CardList, EmptyState, ListRow, RowGroup, SearchRow, TextButton, WrapRow } from '../../../components/ui';
 import { searchMachines } from '../../../domain/machines';
-import { useMachines, useOpenJobs, useRefresh } from '../../../hooks';
-import { useSchedulesDueSoon } from '../../../hooks/useSchedulesDueSoon';
+import { useMachines, useOpenJobs, useRefresh, useSchedulesDueSoon } from '../../../hooks';
 
 export function PmQueue(): ReactElement {
   const navigation = useNavigation();

@@ -1,15 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StatusBadge } from '../../../components/jobs';
-import {
-  AppText,
-  Card,
-  Divider,
-  IconLabel,
-  Touchable,
-  useOpenModal,
-  WrapRow,
-} from '../../../components/ui';
+import { AppText, Card, Divider, IconLabel, Touchable, useOpenModal, WrapRow } from '../../../components/ui';
 import { listFailedItems } from '../../../domain/checklists';
 import { formatJobReference, type Job } from '../../../domain/jobs';
 import { formatCount } from '../../../utils/formatCount';

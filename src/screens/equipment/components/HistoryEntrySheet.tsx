@@ -4,14 +4,7 @@ import { View } from 'react-native';
 import { PARTS_TITLES, StatusBadge, useOpenJob } from '../../../components/jobs';
 import { ChecklistItemSummary } from '../../../components/maintenance/ChecklistItemSummary';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
-import {
-  AppText,
-  BottomSheet,
-  Button,
-  IconLabel,
-  useCurrentModal,
-  WrapRow,
-} from '../../../components/ui';
+import { AppText, BottomSheet, Button, IconLabel, useCurrentModal, WrapRow } from '../../../components/ui';
 import { formatMinutes } from '../../../domain/formatMinutes';
 import { formatJobReference, type Job } from '../../../domain/jobs';
 import { sumLaborMinutes } from '../../../domain/labor';
@@ -26,9 +19,10 @@ interface Props {
 }
 
 /** Shows any job of a machine, including one outside the user's sync scope. */
-export function HistoryEntrySheet({ job }: Props): ReactElement {
+export function HistoryEntrySheet({ job: listedJob }: Props): ReactElement {
+const storedJob = useJob(listedJob.id);
+const job = storedJob ?? listedJob;
   const photos = useJobPhotos(job);
-  const isStored = useJob(job.id) !== undefined;
   const openJob = useOpenJob();
   const { closeModal } = useCurrentModal();
   const listPhotos = (itemId: string | null): JobPhoto[] =>
@@ -43,7 +37,7 @@ export function HistoryEntrySheet({ job }: Props): ReactElement {
   return (
     <BottomSheet
       title={formatJobReference(job)}
-      footer={isStored && <Button label="Open job" variant="secondary" onPress={openJobScreen} />}
+      footer={storedJob && <Button label="Open job" variant="secondary" onPress={openJobScreen} />}
     >
       <WrapRow>
         <StatusBadge status={job.status} />

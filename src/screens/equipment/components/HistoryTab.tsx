@@ -2,7 +2,7 @@ import Building from 'lucide-react-native/icons/building';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import type { Machine } from '../../../api/schema';
-import { MachineFields } from '../../../components/jobs/MachineFields';
+import { MachineFields } from '../../../components/jobs';
 import { SyncMarker } from '../../../components/sync';
 import { AppText, Card, Divider, EmptyState, IconLabel } from '../../../components/ui';
 import { useCustomer, useMachineHistory } from '../../../hooks';

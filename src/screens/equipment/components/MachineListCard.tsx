@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { Machine } from '../../../api/schema';
-import { MachineFields } from '../../../components/jobs/MachineFields';
+import { MachineFields } from '../../../components/jobs';
 import { SyncMarker } from '../../../components/sync';
 import { AppText, Card, Divider, Touchable, WrapRow } from '../../../components/ui';
 import { MachineStatusBadge } from './MachineStatusBadge';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { isConnectionError } from '../../../api/errors';
 import { Banner, Button, CardList, ListSkeleton } from '../../../components/ui';
-import { useRefresh } from '../../../hooks';
+import { useRefresh, type Paging } from '../../../hooks';
 import { theme } from '../../../theme';
 
 interface Props<Item> {

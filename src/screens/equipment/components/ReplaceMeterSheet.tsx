@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { fieldLimits } from '../../../api/fieldLimits';
 import type { Machine } from '../../../api/schema';
-import { useConfirmReading } from '../../../components/jobs/useConfirmReading';
+import { useConfirmReading } from '../../../components/jobs';
 import { FormNumberField, FormSheet } from '../../../components/ui';
 import { parseDecimal } from '../../../domain/numbers';
 import { useSaveOperation } from '../../../hooks';

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Machine } from '../../../api/schema';
 import { ScheduleCard } from '../../../components/maintenance/ScheduleCard';
 import { ActionBar, Button, CardList, EmptyState } from '../../../components/ui';
+import { sortByKey } from '../../../domain/ordering';
 import { isDispatcher } from '../../../domain/roles';
 import { estimateDaysUntilDue, indexCoveringJobs } from '../../../domain/schedules';
 import { useCompanyDate, useCurrentUser, useOpenJobs, useSchedules } from '../../../hooks';

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { fieldLimits } from '../../../api/fieldLimits';

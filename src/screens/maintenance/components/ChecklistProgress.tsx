@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PmJob } from '../../../api/schema';
-import { AppText } from '../../../components/ui';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { AppText, ProgressBar } from '../../../components/ui';
 import { countUnansweredItems } from '../../../domain/checklists';
 import { formatCount } from '../../../utils/formatCount';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TechnicianLoad } from '../../../api/schema';
-import { AppText, Card, WrapRow } from '../../../components/ui';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { AppText, Card, ProgressBar, WrapRow } from '../../../components/ui';
 import { theme } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { countOpenJobs } from '../figures';
