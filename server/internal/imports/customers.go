@@ -20,7 +20,7 @@ type customerImporter struct {
 	customers []openapi.SaveCustomerPayload
 }
 
-func (c *customerImporter) addRows(
+func (c *customerImporter) AddRows(
 	ctx context.Context,
 	q database.Querier,
 	rows []openapi.CustomerImportRow,
@@ -39,7 +39,7 @@ func (c *customerImporter) addRows(
 	return results, nil
 }
 
-func (c *customerImporter) insertRecords(ctx context.Context, tx *database.CompanyTx) error {
+func (c *customerImporter) InsertRecords(ctx context.Context, tx *database.CompanyTx) error {
 	return customers.SaveCustomers(ctx, tx, c.customers)
 }
 

@@ -21,9 +21,9 @@ var (
 
 // importer collects the records of one batch.
 type importer[Row any] interface {
-	// addRows compares rows with the stored records and returns one result for each. It writes nothing.
-	addRows(ctx context.Context, q database.Querier, rows []Row) ([]openapi.ImportRowResult, error)
-	insertRecords(ctx context.Context, tx *database.CompanyTx) error
+	// AddRows compares rows with the stored records and returns one result for each. It writes nothing.
+	AddRows(ctx context.Context, q database.Querier, rows []Row) ([]openapi.ImportRowResult, error)
+	InsertRecords(ctx context.Context, tx *database.CompanyTx) error
 }
 
 // ImportBatch returns one result for each row, and stores the new rows unless the batch is a dry run.
@@ -79,7 +79,7 @@ func runImporter[Row any](
 	var validResults []openapi.ImportRowResult
 	var err error
 	if batch.IsDryRun {
-		validResults, err = rowImporter.addRows(ctx, db, validRows)
+		validResults, err = rowImporter.AddRows(ctx, db, validRows)
 	} else {
 		validResults, err = storeRows(ctx, db, actor, batch, rowImporter, validRows)
 	}
@@ -112,10 +112,10 @@ func storeRows[Row any](
 ) ([]openapi.ImportRowResult, error) {
 	var results []openapi.ImportRowResult
 	err := database.RunCompanyTx(ctx, db, actor, func(tx *database.CompanyTx) (err error) {
-		if results, err = rowImporter.addRows(ctx, tx, rows); err != nil {
+		if results, err = rowImporter.AddRows(ctx, tx, rows); err != nil {
 			return err
 		}
-		return rowImporter.insertRecords(ctx, tx)
+		return rowImporter.InsertRecords(ctx, tx)
 	})
 	if err != nil {
 		return nil, err

@@ -20,7 +20,7 @@ type machineImporter struct {
 	schedules []openapi.CreateSchedulePayload
 }
 
-func (m *machineImporter) addRows(
+func (m *machineImporter) AddRows(
 	ctx context.Context,
 	q database.Querier,
 	rows []openapi.MachineImportRow,
@@ -119,7 +119,7 @@ func (m *machineImporter) addSchedule(row openapi.MachineImportRow, machineID uu
 	return resultNewSchedule
 }
 
-func (m *machineImporter) insertRecords(ctx context.Context, tx *database.CompanyTx) error {
+func (m *machineImporter) InsertRecords(ctx context.Context, tx *database.CompanyTx) error {
 	if err := equipment.InsertMachines(ctx, tx, m.machines); err != nil {
 		return err
 	}

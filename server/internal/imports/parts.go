@@ -19,7 +19,7 @@ type partImporter struct {
 	openingStock []inventory.OpeningStock
 }
 
-func (p *partImporter) addRows(ctx context.Context, q database.Querier, rows []openapi.PartImportRow) ([]openapi.ImportRowResult, error) {
+func (p *partImporter) AddRows(ctx context.Context, q database.Querier, rows []openapi.PartImportRow) ([]openapi.ImportRowResult, error) {
 	partNumbers, err := matchKeys(
 		ctx,
 		q,
@@ -60,7 +60,7 @@ func (p *partImporter) addPart(row openapi.PartImportRow, partNumber string) {
 	}
 }
 
-func (p *partImporter) insertRecords(ctx context.Context, tx *database.CompanyTx) error {
+func (p *partImporter) InsertRecords(ctx context.Context, tx *database.CompanyTx) error {
 	if err := inventory.SaveCatalogParts(ctx, tx, p.parts); err != nil {
 		return err
 	}

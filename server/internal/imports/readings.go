@@ -25,7 +25,7 @@ type readingCandidate struct {
 	RowIndex int     `json:"row_index"`
 }
 
-func (r *readingImporter) addRows(
+func (r *readingImporter) AddRows(
 	ctx context.Context,
 	q database.Querier,
 	rows []openapi.ReadingImportRow,
@@ -80,6 +80,6 @@ func (r *readingImporter) findDuplicates(ctx context.Context, q database.Querier
 		ORDER BY row_index`, r.company.id, candidates, r.company.now.Location().String())
 }
 
-func (r *readingImporter) insertRecords(ctx context.Context, tx *database.CompanyTx) error {
+func (r *readingImporter) InsertRecords(ctx context.Context, tx *database.CompanyTx) error {
 	return maintenance.InsertReadings(ctx, tx, r.readings)
 }
