@@ -5,8 +5,6 @@ import { enterText, pressButton, takePhoto, test } from '../support/phone';
 
 const FINDINGS = 'Replaced the holding valve.';
 
-
-
 async function submitNewCall(phone) {
   await pressButton(phone, 'New Call');
   await enterText(phone, 'Unit number or serial', 'u-104');

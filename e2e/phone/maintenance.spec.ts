@@ -35,7 +35,9 @@ async function finishWithFollowUpCall(phone) {
   await pressButton(phone, 'Save call');
 }
 
-test('a PM completed offline syncs with the follow-up call of its failed item', async ({ openPhone }) => {
+test('a PM completed offline syncs with the follow-up call of its failed item', async ({
+  openPhone,
+}) => {
   const shop = await createTestShop();
   const machine = await createMachine(shop);
   await createPmJob(shop, machine);

@@ -14,8 +14,6 @@ const STATUS_RANKS: Record<JobStatus, number> = {
 };
 const PRIORITY_RANKS: Record<Priority, number> = { urgent: 0, normal: 1, low: 2 };
 
-
-
 /** Orders by status, priority and due time. Calls without a due time come last, oldest first. */
 export function compareCalls(first: SortableCall, second: SortableCall): number {
   return (
@@ -32,9 +30,13 @@ export function sortPmJobs(
   machines: Record<string, Machine | undefined>,
   companyDate: string,
 ): PmJob[] {
-  return sortByKey(pmJobs, job => estimateDaysUntilDue({ nextDueHours: job.dueHours, nextDueDate: job.dueDate }, machines[job.machineId], companyDate)).sort(
-    (first, second) => STATUS_RANKS[first.status] - STATUS_RANKS[second.status],
-  );
+  return sortByKey(pmJobs, job =>
+    estimateDaysUntilDue(
+      { nextDueHours: job.dueHours, nextDueDate: job.dueDate },
+      machines[job.machineId],
+      companyDate,
+    ),
+  ).sort((first, second) => STATUS_RANKS[first.status] - STATUS_RANKS[second.status]);
 }
 
 /** Ignores case and compares digit runs by value, so `U-9` precedes `U-10`. */
@@ -61,5 +63,3 @@ export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string | 
 function getDueTime(call: SortableCall): number {
   return call.dueAt ? Date.parse(call.dueAt) : Number.MAX_SAFE_INTEGER;
 }
-
-

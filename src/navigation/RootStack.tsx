@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
 import { EditCallScreen } from '../screens/calls/EditCallScreen';
@@ -27,13 +28,13 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="NewCall" component={NewCallScreen} />
       <Stack.Screen name="EditCall" component={EditCallScreen} />
       <Stack.Screen name="PmDetail" component={PmDetailScreen} getId={getJobId} />
-<Stack.Screen name="DueSoon" component={DueSoonScreen} />
-<Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
-<Stack.Screen name="Templates" component={TemplatesScreen} />
-<Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
-<Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
-<Stack.Screen name="MachineForm" component={MachineFormScreen} />
-<Stack.Screen name="JobLabor" component={JobLaborScreen} />
+      <Stack.Screen name="DueSoon" component={DueSoonScreen} />
+      <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+      <Stack.Screen name="Templates" component={TemplatesScreen} />
+      <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+      <Stack.Screen name="MachineDetail" component={MachineDetailScreen} />
+      <Stack.Screen name="MachineForm" component={MachineFormScreen} />
+      <Stack.Screen name="JobLabor" component={JobLaborScreen} />
       <Stack.Screen name="JobParts" component={JobPartsScreen} />
       <Stack.Screen name="JobPhotos" component={JobPhotosScreen} />
       <Stack.Screen name="RecentWork" component={RecentWorkScreen} />

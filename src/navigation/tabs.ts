@@ -13,8 +13,8 @@ export const TABS = {
   MyWork: { label: 'My Work', icon: Wrench, component: MyWorkScreen },
   Dispatch: { label: 'Dispatch', icon: ClipboardList, component: DispatchBoardScreen },
   Equipment: { label: 'Equipment', icon: Forklift, component: EquipmentListScreen },
-Reports: { label: 'Reports', icon: ChartColumn, component: ReportsScreen },
-Settings: { label: 'Settings', icon: Settings, component: SettingsScreen },
+  Reports: { label: 'Reports', icon: ChartColumn, component: ReportsScreen },
+  Settings: { label: 'Settings', icon: Settings, component: SettingsScreen },
 };
 
 export type TabName = keyof typeof TABS;

@@ -26,7 +26,6 @@ const minCompressedBytes = 4096
 
 // Server implements the generated server interface.
 type Server struct {
-	openapi.StrictServerInterface
 	Config           config.Server
 	Logger           *slog.Logger
 	DB               *database.DB

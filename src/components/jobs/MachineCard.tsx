@@ -9,7 +9,7 @@ import { MachineFields } from './MachineFields';
 
 interface Props {
   machineId: string;
-footer?: ReactNode;
+  footer?: ReactNode;
 }
 
 export function MachineCard({ machineId, footer }: Props): ReactElement {
@@ -40,7 +40,8 @@ export function MachineCard({ machineId, footer }: Props): ReactElement {
       </WrapRow>
       {description !== '' && <AppText>{description}</AppText>}
       <Divider />
-      <MachineFields machine={machine} />{footer}
+      <MachineFields machine={machine} />
+      {footer}
     </Card>
   );
 }

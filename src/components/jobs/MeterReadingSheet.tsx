@@ -11,26 +11,31 @@ import { useConfirmReading } from './useConfirmReading';
 interface Props {
   machineId: string;
   sourceJobId?: string;
-/** Called before the sheet closes. */
-onSaved?: () => void;
-/** Rendered below the field. */
-children?: ReactNode;
+  /** Called before the sheet closes. */
+  onSaved?: () => void;
+  /** Rendered below the field. */
+  children?: ReactNode;
 }
 
 interface ReadingValues {
   hours: string;
 }
 
-export function MeterReadingSheet({ machineId, sourceJobId, onSaved, children }: Props): ReactElement {
+export function MeterReadingSheet({
+  machineId,
+  sourceJobId,
+  onSaved,
+  children,
+}: Props): ReactElement {
   const form = useForm<ReadingValues>({ defaultValues: { hours: '' } });
   const latestReading = useLatestReading(machineId);
   const confirmReading = useConfirmReading(machineId);
   const saveOperation = useSaveOperation();
-  
-async function saveReading(values: ReadingValues): Promise<void> {
+
+  async function saveReading(values: ReadingValues): Promise<void> {
     const hours = parseDecimal(values.hours)!;
     await saveOperation('recordReading', { id: generateUuid(), machineId, hours, sourceJobId });
-onSaved?.();
+    onSaved?.();
   }
 
   return (
@@ -55,6 +60,7 @@ onSaved?.();
         requiredMessage="Enter the hours on the meter."
         autoFocus
       />
-    {children}</FormSheet>
+      {children}
+    </FormSheet>
   );
 }

@@ -78,5 +78,3 @@ function setChecklist(pmJob: PmJob, checklist: ChecklistResult[], context: Opera
   const isOwnJob = pmJob.assigneeId === null || pmJob.assigneeId === context.actor.id;
   return isOwnJob ? startJob({ ...pmJob, checklist }, context) : { ...pmJob, checklist };
 }
-
-

@@ -13,7 +13,7 @@ import type { CallScreenProps } from './routes';
 export function NewCallScreen({ route }: CallScreenProps<'NewCall'>): ReactElement {
   const { machineId, sourcePmJobId, complaint = '' } = route.params ?? {};
   const company = useCompany();
-const machines = useMachines();
+  const machines = useMachines();
   const technicianOptions = useTechnicianOptions();
   const saveOperation = useSaveOperation();
   const machineQuery = machines.find(machine => machine.id === machineId)?.unitNumber ?? '';
@@ -41,7 +41,10 @@ const machines = useMachines();
       onSubmit={createCall}
     >
       <FormSection>
-        <MachineLookupField form={form} defaultCustomerName={sourcePmJobId ? company?.name : undefined} />
+        <MachineLookupField
+          form={form}
+          defaultCustomerName={sourcePmJobId ? company?.name : undefined}
+        />
       </FormSection>
       <CallFields
         form={form}

@@ -8,7 +8,12 @@ import { useCustomer, useMachines, useSaveOperation } from '../../hooks';
 import { getChangedFields } from '../../utils/getChangedFields';
 import { IdentityFields } from './components/IdentityFields';
 import { NameplateFields } from './components/NameplateFields';
-import { EMPTY_MACHINE_VALUES, getMachineDetails, getMachineValues, type MachineValues } from './machineForm';
+import {
+  EMPTY_MACHINE_VALUES,
+  getMachineDetails,
+  getMachineValues,
+  type MachineValues,
+} from './machineForm';
 import type { EquipmentScreenProps } from './routes';
 
 export function MachineFormScreen({ route }: EquipmentScreenProps<'MachineForm'>): ReactElement {

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createSchedule } from '../../../dev/testing/pmFixtures';
 import { pressButton, pressControl } from '../../../dev/testing/renderApp';
-import { recordPastReading, renderMachineDetail, submitReading } from '../../../dev/testing/renderMachineDetail';
+import {
+  recordPastReading,
+  renderMachineDetail,
+  submitReading,
+} from '../../../dev/testing/renderMachineDetail';
 
 /** The machine has a 250-hour schedule for the technician whose phone is rendered. */
 async function renderMeter({ meterHours, lastDoneHours = meterHours }) {

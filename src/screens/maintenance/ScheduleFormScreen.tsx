@@ -4,7 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { UNASSIGNED_OPTION, useTechnicianOptions } from '../../components/jobs';
-import { Button, FormScreen, FormSection, FormSelectField, useConfirmedAction } from '../../components/ui';
+import {
+  Button,
+  FormScreen,
+  FormSection,
+  FormSelectField,
+  useConfirmedAction,
+} from '../../components/ui';
 import { useSaveOperation, useSchedules } from '../../hooks';
 import { BaselineFields } from './components/BaselineFields';
 import { IncludedSchedulesField } from './components/IncludedSchedulesField';

@@ -6,7 +6,14 @@ import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { fieldLimits } from '../../api/fieldLimits';
 import type { SaveTemplatePayload } from '../../api/schema';
-import { Banner, Button, FormScreen, FormSection, FormTextField, useConfirmedAction } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  FormScreen,
+  FormSection,
+  FormTextField,
+  useConfirmedAction,
+} from '../../components/ui';
 import { useSaveOperation, useTemplate } from '../../hooks';
 import { formatCount } from '../../utils/formatCount';
 import { TemplateItemFields } from './components/TemplateItemFields';

@@ -3,7 +3,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { ActionBar, BackHeader, Button, EmptyState, ListRow, RowGroup, Screen, ScrollBody } from '../../components/ui';
+import {
+  ActionBar,
+  BackHeader,
+  Button,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollBody,
+} from '../../components/ui';
 import { useTemplates } from '../../hooks';
 import { formatCount } from '../../utils/formatCount';
 import { useTemplateUsage } from './useTemplateUsage';

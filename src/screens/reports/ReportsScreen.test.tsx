@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createCallFixture } from '../../../dev/testing/callFixtures';
-import { enterText, pressButton, pressControl, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../dev/testing/renderApp';
 import { waitUntil } from '../../../dev/testing/TestPhone';
 import { createCall, createUser } from '../../../dev/testing/testShop';
 

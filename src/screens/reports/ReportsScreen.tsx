@@ -4,7 +4,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { TechnicianChip } from '../../components/jobs';
 import { UnsyncedBadge } from '../../components/sync';
-import { EmptyState, ListSkeleton, Screen, ScrollBody, TitleHeader, WrapRow } from '../../components/ui';
+import {
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  ScrollBody,
+  TitleHeader,
+  WrapRow,
+} from '../../components/ui';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { useCompanyDate, useSummaryReport } from '../../hooks';
 import { LoadCard } from './components/LoadCard';

@@ -1,5 +1,12 @@
-import { endOfMonth, formatISO, parseISO, startOfMonth, startOfYear, subDays, subMonths } from 'date-fns';
-import type { Date } from '../../api/schema';
+import {
+  endOfMonth,
+  formatISO,
+  parseISO,
+  startOfMonth,
+  startOfYear,
+  subDays,
+  subMonths,
+} from 'date-fns';
 
 /** Both dates are inclusive, as yyyy-MM-dd in the company's time zone. */
 export interface DateRange {

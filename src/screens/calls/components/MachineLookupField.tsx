@@ -11,8 +11,8 @@ import { MachineSuggestions } from './MachineSuggestions';
 
 interface Props {
   form: UseFormReturn<CallValues>;
-/** The customer of a machine that has no owner. */
-defaultCustomerName?: string;
+  /** The customer of a machine that has no owner. */
+  defaultCustomerName?: string;
 }
 
 export function MachineLookupField({ form, defaultCustomerName = '' }: Props): ReactElement {

@@ -17,8 +17,6 @@ interface Props {
 }
 
 export function CallFilterBar({ filters, onChange }: Props): ReactElement {
-  
-
   return (
     <>
       <SearchRow

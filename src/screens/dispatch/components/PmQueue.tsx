@@ -6,7 +6,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { DispatchJobCard, TechnicianChip } from '../../../components/jobs';
 import { ConnectivityBanner, FirstSyncGate } from '../../../components/sync';
-import { AppText, CardList, EmptyState, ListRow, RowGroup, SearchRow, TextButton, WrapRow } from '../../../components/ui';
+import {
+  AppText,
+  CardList,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  SearchRow,
+  TextButton,
+  WrapRow,
+} from '../../../components/ui';
 import { searchMachines } from '../../../domain/machines';
 import { useMachines, useOpenJobs, useRefresh, useSchedulesDueSoon } from '../../../hooks';
 

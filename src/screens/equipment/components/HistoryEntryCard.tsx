@@ -1,7 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StatusBadge } from '../../../components/jobs';
-import { AppText, Card, Divider, IconLabel, Touchable, useOpenModal, WrapRow } from '../../../components/ui';
+import {
+  AppText,
+  Card,
+  Divider,
+  IconLabel,
+  Touchable,
+  useOpenModal,
+  WrapRow,
+} from '../../../components/ui';
 import { listFailedItems } from '../../../domain/checklists';
 import { formatJobReference, type Job } from '../../../domain/jobs';
 import { formatCount } from '../../../utils/formatCount';
@@ -12,7 +20,9 @@ interface Props {
   job: Job;
 }
 
-export const HistoryEntryCard = memo(function HistoryEntryCard({ job }: Props): ReactElement {
+export const HistoryEntryCard = memo(function HistoryEntryCardContent({
+  job,
+}: Props): ReactElement {
   const openModal = useOpenModal();
   const failedCount = job.type === 'pm' ? listFailedItems(job).length : 0;
 

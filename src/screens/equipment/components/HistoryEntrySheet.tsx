@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import { PARTS_TITLES, StatusBadge, useOpenJob } from '../../../components/jobs';
 import { ChecklistItemSummary } from '../../../components/maintenance/ChecklistItemSummary';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
-import { AppText, BottomSheet, Button, IconLabel, useCurrentModal, WrapRow } from '../../../components/ui';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  IconLabel,
+  useCurrentModal,
+  WrapRow,
+} from '../../../components/ui';
 import { formatMinutes } from '../../../domain/formatMinutes';
 import { formatJobReference, type Job } from '../../../domain/jobs';
 import { sumLaborMinutes } from '../../../domain/labor';
@@ -20,8 +27,8 @@ interface Props {
 
 /** Shows any job of a machine, including one outside the user's sync scope. */
 export function HistoryEntrySheet({ job: listedJob }: Props): ReactElement {
-const storedJob = useJob(listedJob.id);
-const job = storedJob ?? listedJob;
+  const storedJob = useJob(listedJob.id);
+  const job = storedJob ?? listedJob;
   const photos = useJobPhotos(job);
   const openJob = useOpenJob();
   const { closeModal } = useCurrentModal();

@@ -10,7 +10,9 @@ interface Props {
   machine: Machine;
 }
 
-export const MachineListCard = memo(function MachineListCard({ machine }: Props): ReactElement {
+export const MachineListCard = memo(function MachineListCardContent({
+  machine,
+}: Props): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('MachineDetail', { machineId: machine.id })}>

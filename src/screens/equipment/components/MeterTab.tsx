@@ -3,7 +3,16 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import type { Machine } from '../../../api/schema';
 import { MeterReadingSheet } from '../../../components/jobs';
-import { ActionBar, AppText, Button, Card, EmptyState, IconLabel, useOpenModal, WrapRow } from '../../../components/ui';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  IconLabel,
+  useOpenModal,
+  WrapRow,
+} from '../../../components/ui';
 import { formatHours } from '../../../domain/numbers';
 import { useMachineReadings } from '../../../hooks';
 import { MeterChart } from './MeterChart';

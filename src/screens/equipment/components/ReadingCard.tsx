@@ -13,7 +13,7 @@ interface Props {
   reading: MeterReading;
 }
 
-export const ReadingCard = memo(function ReadingCard({ reading }: Props): ReactElement {
+export const ReadingCard = memo(function ReadingCardContent({ reading }: Props): ReactElement {
   const user = useCurrentUser();
   const author = useUser(reading.byUserId);
   const saveOperation = useSaveOperation();

@@ -19,7 +19,7 @@ interface Props {
   isReadOnly: boolean;
 }
 
-export const ChecklistItemCard = memo(function ChecklistItemCard({
+export const ChecklistItemCard = memo(function ChecklistItemCardContent({
   item,
   photos,
   isReadOnly,

@@ -1,8 +1,29 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import type { PmJob } from '../../../api/schema';
-import { AssignmentCard, CancelJobSheet, JobBanners, JobNotes, LaborRow, LaborTimerCard, MachineCard, MeterRow, PartsRow, PhotosRow, SignOffRow, StatusBadge, type LoadedJob } from '../../../components/jobs';
-import { BackHeader, ListRow, RowGroup, Screen, ScrollBody, useOpenModal } from '../../../components/ui';
+import {
+  AssignmentCard,
+  CancelJobSheet,
+  JobBanners,
+  JobNotes,
+  LaborRow,
+  LaborTimerCard,
+  MachineCard,
+  MeterRow,
+  PartsRow,
+  PhotosRow,
+  SignOffRow,
+  StatusBadge,
+  type LoadedJob,
+} from '../../../components/jobs';
+import {
+  BackHeader,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  useOpenModal,
+} from '../../../components/ui';
 import { isDispatcher } from '../../../domain/roles';
 import { useCurrentUser } from '../../../hooks';
 import { Checklist } from './Checklist';
