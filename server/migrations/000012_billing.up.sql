@@ -44,7 +44,6 @@ CREATE TABLE invoices (
 CREATE UNIQUE INDEX invoices_job_draft_key ON invoices (company_id, job_id) WHERE status = 'draft';
 CREATE INDEX ON invoices (company_id, job_id);
 CREATE INDEX ON invoices (company_id, customer_id);
-CREATE INDEX ON invoices (company_id, issue_date);
 
 CREATE VIEW invoiced_jobs AS
     SELECT DISTINCT company_id, job_id FROM invoices WHERE status = 'issued';

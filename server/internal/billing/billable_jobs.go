@@ -12,7 +12,12 @@ import (
 )
 
 const (
-	jobTitleExpression     = `CASE job.type WHEN 'call' THEN 'Call #' || job.number ELSE 'PM: ' || job.name END`
+	// DefaultBillingTypeExpression reads the billable_jobs row aliased billable and its machine.
+	DefaultBillingTypeExpression = `CASE WHEN machine.owner_customer_id IS NOT NULL OR billable.has_undecided_damage
+		OR (SELECT true FROM invoices WHERE company_id = billable.company_id AND job_id = billable.job_id LIMIT 1)
+		THEN 'customer' ELSE 'internal' END`
+	// JobTitleExpression reads the jobs row aliased job.
+	JobTitleExpression     = `CASE job.type WHEN 'call' THEN 'Call #' || job.number ELSE 'PM: ' || job.name END`
 	machineTitleExpression = `concat_ws(' · ', machine.unit_number, nullif(machine.description, ''),
 		nullif(btrim(machine.make || ' ' || machine.model), ''), 'Serial ' || nullif(machine.serial, ''))`
 
@@ -31,13 +36,11 @@ const (
 	selectBillableJobs = `
 		SELECT * FROM (
 			SELECT billable.job_id AS id, billable.closed_at, billable.reason, billable.labor_minutes, billable.part_count,
-				billable.has_undecided_damage, job.damage_note, ` + jobTitleExpression + ` AS job_title,
+				billable.has_undecided_damage, job.damage_note, ` + JobTitleExpression + ` AS job_title,
 				machine.unit_number, machine.description AS machine_description,
 				machine.owner_customer_id IS NULL AS is_shop_owned,
 				customer.id AS customer_id, coalesce(customer.name, job.customer_name) AS customer_name,
-				CASE WHEN machine.owner_customer_id IS NOT NULL OR billable.has_undecided_damage
-					OR EXISTS (SELECT FROM invoices WHERE company_id = $1 AND job_id = job.id)
-					THEN 'customer' ELSE 'internal' END AS default_billing_type,
+				` + DefaultBillingTypeExpression + ` AS default_billing_type,
 				(SELECT id FROM invoices WHERE company_id = $1 AND job_id = job.id AND status = 'draft') AS draft_invoice_id,
 				(SELECT coalesce(sum(calculate_line_cents(kind, quantity, unit_price_cents)), 0)
 					FROM list_unbilled_lines($1, job.id)) AS estimated_cents

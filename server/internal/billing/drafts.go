@@ -69,7 +69,7 @@ func insertDraft(ctx context.Context, tx *database.CompanyTx, invoiceID, jobID u
 	}
 	_, err := tx.Exec(ctx, `
 		INSERT INTO invoices (company_id, id, job_id, customer_id, created_at, job_title, machine_title, customer_reference, note)
-		SELECT $1, $2, $3, $4, $5, `+jobTitleExpression+`, `+machineTitleExpression+`, job.customer_reference, job.findings
+		SELECT $1, $2, $3, $4, $5, `+JobTitleExpression+`, `+machineTitleExpression+`, job.customer_reference, job.findings
 		FROM jobs AS job `+joinMachineAndCustomer+`
 		WHERE job.company_id = $1 AND job.id = $3`,
 		tx.CompanyID, invoiceID, jobID, customerID, tx.Now)

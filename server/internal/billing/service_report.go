@@ -11,7 +11,7 @@ import (
 
 func loadServiceReportPrintout(ctx context.Context, ledger Ledger, jobID uuid.UUID) (report printout[pdf.ServiceReport], err error) {
 	report.content, err = database.QueryRecord[pdf.ServiceReport](ctx, ledger, `
-		SELECT `+jobTitleExpression+` AS job_title, `+machineTitleExpression+` AS machine_title,
+		SELECT `+JobTitleExpression+` AS job_title, `+machineTitleExpression+` AS machine_title,
 			coalesce(customer.name, job.customer_name) AS customer_name, job.customer_reference,
 			job.status, job.created_at, job.closed_at, job.complaint, job.findings, job.damage_note,
 			coalesce((SELECT name FROM users WHERE company_id = $1 AND id = job.assignee_id), '') AS technician_name,

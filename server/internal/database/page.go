@@ -17,6 +17,9 @@ type PageQuery struct {
 	// SQL is a SELECT without ORDER BY or LIMIT.
 	SQL  string
 	Args []any
+	// DetailSQL, if set, selects the records from the relation named page, so that its joins read one page's rows.
+	// Both queries must then output the SortColumns.
+	DetailSQL string
 	// SortColumns are SQL expressions, never request text. The last one must be unique.
 	SortColumns []string
 	Order       *openapi.SortOrder
@@ -40,8 +43,12 @@ func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]R
 	}
 	pageSize := openapi.GetValueOr(query.PageSize, defaultPageSize)
 	offset := (openapi.GetValueOr(query.Page, 1) - 1) * pageSize
-	records, err := QueryRecords[Record](ctx, q, fmt.Sprintf(`%s ORDER BY %s LIMIT %d OFFSET %d`,
-		query.SQL, strings.Join(query.SortColumns, direction+", ")+direction, pageSize, offset), args...)
+	orderClause := " ORDER BY " + strings.Join(query.SortColumns, direction+", ") + direction
+	sql := fmt.Sprintf(`%s%s LIMIT %d OFFSET %d`, query.SQL, orderClause, pageSize, offset)
+	if query.DetailSQL != "" {
+		sql = `WITH page AS (` + sql + `) ` + query.DetailSQL + orderClause
+	}
+	records, err := QueryRecords[Record](ctx, q, sql, args...)
 	return records, totalCount, err
 }
 

@@ -11,12 +11,6 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-const (
-	day   = 24 * time.Hour
-	march = "from=2026-03-01&to=2026-03-31"
-	april = "from=2026-04-01&to=2026-04-30"
-)
-
 func getSummary(shop *apitest.Shop, query string) openapi.SummaryReport {
 	return apitest.DecodeBody[openapi.SummaryReport](shop.Dispatcher.Get("/reports/summary?" + query))
 }
@@ -94,7 +88,7 @@ func TestCallsOfAnotherCompanyAreIgnored(t *testing.T) {
 func TestRangeUsesTheCompanyTimeZone(t *testing.T) {
 	t.Parallel()
 	shop := apitest.NewShop(t)
-	shop.Clock.SetTime(time.Date(2026, time.March, 31, 17, 30, 0, 0, time.FixedZone("PDT", -7*60*60)))
+	shop.Clock.SetTime(lastEveningOfMarch)
 
 	createAssignedCall(shop, shop.CreateMachine("U-104").ID)
 
