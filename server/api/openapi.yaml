@@ -2400,6 +2400,7 @@ components:
           description: An IANA name.
         currency:
           type: string
+          maxLength: 3
           pattern: ^[A-Z]{3}$
           description: An ISO 4217 code with two decimal places.
         laborRateCents:
@@ -5706,12 +5707,15 @@ components:
             - ping
         accessToken:
           type: string
+          maxLength: 2000
           description: With `authenticate`.
         token:
           type: string
+          maxLength: 200
           description: With `register`. Identifies the phone in the user's push tokens.
         notificationId:
           type: string
+          maxLength: 200
           description: With `acknowledge`.
     PushServerMessage:
       type: object

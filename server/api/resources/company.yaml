@@ -88,6 +88,7 @@ components:
         currency:
           {
             type: string,
+            maxLength: 3,
             pattern: '^[A-Z]{3}$',
             description: An ISO 4217 code with two decimal places.,
           }

@@ -23,13 +23,14 @@ components:
       required: [type]
       properties:
         type: { type: string, enum: [authenticate, register, acknowledge, ping] }
-        accessToken: { type: string, description: With `authenticate`. }
+        accessToken: { type: string, maxLength: 2000, description: With `authenticate`. }
         token:
           {
             type: string,
+            maxLength: 200,
             description: With `register`. Identifies the phone in the user's push tokens.,
           }
-        notificationId: { type: string, description: With `acknowledge`. }
+        notificationId: { type: string, maxLength: 200, description: With `acknowledge`. }
     PushServerMessage:
       type: object
       required: [type]

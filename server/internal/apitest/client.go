@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -34,6 +35,13 @@ func (s *Server) NewClient(user openapi.User) *Client {
 // NewAnonymousClient returns a client that sends no access token.
 func (s *Server) NewAnonymousClient() *Client {
 	return s.NewClient(openapi.User{})
+}
+
+// BindTest returns a client for the same user that reports failures to t. A fuzz target must not use its testing.F.
+func (c *Client) BindTest(t testing.TB) *Client {
+	s := c.server
+	bound := &Server{Application: s.Application, URL: s.URL, DB: s.DB, Clock: s.Clock, t: t, httpClient: s.httpClient}
+	return bound.NewClient(c.User)
 }
 
 // GetActor returns the client's user for direct calls to a feature package.

@@ -47,8 +47,31 @@ func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	c, err := connectCluster()
 	require.NoError(t, err)
+	return c.copyDatabase(t, c.templateName)
+}
+
+// RestoreDatabase is CreateDatabase for the SQL dump of an earlier release, which it then migrates.
+func RestoreDatabase(t testing.TB, dumpSQL string) string {
+	t.Helper()
+	c, err := connectCluster()
+	require.NoError(t, err)
+	databaseURL := c.copyDatabase(t, "template0")
+	db, err := database.Connect(t.Context(), databaseURL, time.Now)
+	require.NoError(t, err)
+	defer db.Close()
+
+	_, err = db.Exec(t.Context(), dumpSQL)
+	require.NoError(t, err)
+	// The dump has emptied the search_path of its connection.
+	db.Reset()
+	require.NoError(t, database.ApplyMigrations(db))
+	return databaseURL
+}
+
+func (c *cluster) copyDatabase(t testing.TB, templateName string) string {
+	t.Helper()
 	name := "wrenchline_test_" + strings.ToLower(rand.Text())
-	_, err = c.Exec(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+c.templateName)
+	_, err := c.Exec(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 	require.NoError(t, err)
 	t.Cleanup(func() {
 		_, err := c.Exec(context.Background(), "DROP DATABASE "+name)

@@ -38,10 +38,16 @@ type Server struct {
 // StartServer starts a server on a new database, with its clock at 2026-03-02T15:00:00Z.
 func StartServer(t testing.TB) *Server {
 	t.Helper()
+	return StartServerOnDatabase(t, CreateDatabase(t))
+}
+
+// StartServerOnDatabase is StartServer for an existing, migrated database.
+func StartServerOnDatabase(t testing.TB, databaseURL string) *Server {
+	t.Helper()
 	clock := &Clock{}
 	clock.SetTime(time.Date(2026, time.March, 2, 15, 0, 0, 0, time.UTC))
 	return startProcess(t, clock, config.Server{
-		Database:       config.Database{DatabaseURL: CreateDatabase(t), BcryptCost: bcrypt.MinCost},
+		Database:       config.Database{DatabaseURL: databaseURL, BcryptCost: bcrypt.MinCost},
 		RedisURL:       os.Getenv("REDIS_URL"),
 		QueueName:      "test-" + rand.Text(),
 		JWTSecret:      rand.Text() + rand.Text(),

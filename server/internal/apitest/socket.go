@@ -1,6 +1,8 @@
 package apitest
 
 import (
+	"errors"
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -45,13 +47,20 @@ func (s *Server) DialSocket() *Socket {
 	return &Socket{conn: conn, t: s.t}
 }
 
-// OpenOfficeSocket authenticates a socket and does not register it, as a browser tab does.
-func (c *Client) OpenOfficeSocket() *Socket {
+// AuthenticateSocket opens a socket and sends the user's access token, without waiting for the answer.
+func (c *Client) AuthenticateSocket() *Socket {
 	c.server.t.Helper()
 	accessToken, err := c.server.API.Authenticator.IssueAccessToken(c.User)
 	require.NoError(c.server.t, err)
 	socket := c.server.DialSocket()
 	socket.SendMessage(Object{"type": "authenticate", "accessToken": accessToken})
+	return socket
+}
+
+// OpenOfficeSocket authenticates a socket and does not register it, as a browser tab does.
+func (c *Client) OpenOfficeSocket() *Socket {
+	c.server.t.Helper()
+	socket := c.AuthenticateSocket()
 	socket.ReadUntil(openapi.PushServerMessageTypeReady)
 	return socket
 }
@@ -81,6 +90,18 @@ func (s *Socket) ReadUntil(messageType openapi.PushServerMessageType) []openapi.
 			return messages
 		}
 	}
+}
+
+// ReadHandshakeStatus returns 101 when the first message is ready, and otherwise the close code.
+func (s *Socket) ReadHandshakeStatus() int {
+	s.t.Helper()
+	message, err := s.readMessage()
+	if closeError, ok := errors.AsType[*websocket.CloseError](err); ok {
+		return closeError.Code
+	}
+	require.NoError(s.t, err)
+	require.Equal(s.t, openapi.PushServerMessageTypeReady, message.Type)
+	return http.StatusSwitchingProtocols
 }
 
 // ReadNotification returns the next notification.

@@ -67,7 +67,7 @@ func TestCustomerNameStaysTextInEveryDocument(t *testing.T) {
 
 		require.Contains(t, readPDFText(t, shop, "/invoices/%s/pdf", invoice.ID), name)
 		require.Contains(t, readPDFText(t, shop, "/credit-notes/%s/pdf", shop.issueCreditNote(invoice.ID, 1)), name)
-		require.Contains(t, readPDFText(t, shop, "/customers/%s/statement/pdf"+marchQuery, shop.customerID), name)
+		require.Contains(t, readPDFText(t, shop, "/customers/%s/statement/pdf?from=2026-03-01&to=2026-03-31", shop.customerID), name)
 		require.Contains(t, readPDFText(t, shop, "/jobs/%s/report", invoice.JobID), name)
 	}
 }

@@ -21,6 +21,8 @@ import (
 const (
 	minYear = 1900
 	maxYear = 2999
+	// RFC 3339 allows offsets that PostgreSQL rejects.
+	maxUTCOffset = 14 * time.Hour
 )
 
 var formatOption = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
@@ -100,10 +102,16 @@ func validateText(field string, value any) error {
 func newTimeValidator(layout string) openapi3.StringFormatValidator {
 	return openapi3.NewCallbackValidator(func(text string) error {
 		parsed, err := time.Parse(layout, text)
-		if err == nil && (parsed.Year() < minYear || parsed.Year() > maxYear) {
+		_, offsetSeconds := parsed.Zone()
+		switch offset := time.Duration(offsetSeconds) * time.Second; {
+		case err != nil:
+			return err
+		case parsed.Year() < minYear || parsed.Year() > maxYear:
 			return fmt.Errorf("year %d is outside %d to %d", parsed.Year(), minYear, maxYear)
+		case offset.Abs() > maxUTCOffset:
+			return fmt.Errorf("UTC offset %s exceeds %s", offset, maxUTCOffset)
 		}
-		return err
+		return nil
 	})
 }
 

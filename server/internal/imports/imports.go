@@ -6,6 +6,9 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
+
+	"github.com/getkin/kin-openapi/openapi3"
 
 	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/contract"
@@ -69,7 +72,7 @@ func runImporter[Row any](
 			results[index] = newInvalidResult(schemaError.Code, schemaError.Field)
 			continue
 		}
-		row, err := decodeRow[Row](value)
+		row, err := decodeRow[Row](rowSchema, value)
 		if err != nil {
 			return nil, fmt.Errorf("decode row %d: %w", index, err)
 		}
@@ -92,7 +95,9 @@ func runImporter[Row any](
 	return results, nil
 }
 
-func decodeRow[Row any](value map[string]any) (Row, error) {
+func decodeRow[Row any](rowSchema *openapi3.Schema, value map[string]any) (Row, error) {
+	// json.Unmarshal ignores case, so it would bind an unvalidated "Year" to the field of "year".
+	maps.DeleteFunc(value, func(name string, _ any) bool { return rowSchema.Properties[name] == nil })
 	var row Row
 	encoded, err := json.Marshal(value)
 	if err == nil {
