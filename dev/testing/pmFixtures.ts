@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Machine, PmJob, PmSchedule } from '../../src/api/schema';
 import type { TestShop } from './testShop';
 
-/** Creates a 250-hour schedule with two checklist items, last done at 500 hours, for the shop's technician. */
-export async function createSchedule(shop: TestShop, machine: Machine): Promise<PmSchedule> {
+/** Creates a 250-hour schedule with two checklist items for the shop's technician. */
+export async function createSchedule(
+  shop: TestShop,
+  machine: Machine,
+  lastDoneHours = 500,
+): Promise<PmSchedule> {
   const templateId = randomUUID();
   await shop.dispatcher.applyOperation('saveTemplate', {
     id: templateId,
@@ -15,7 +19,7 @@ export async function createSchedule(shop: TestShop, machine: Machine): Promise<
     machineId: machine.id,
     templateId,
     intervalHours: 250,
-    lastDoneHours: 500,
+    lastDoneHours,
     assigneeId: shop.technician.id,
   });
   return schedules[0];

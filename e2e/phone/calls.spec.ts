@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCallFixture, fetchMachineCalls } from '../../dev/testing/callFixtures';
 import { createMachine, createTestShop } from '../../dev/testing/testShop';
-import { enterText, pressButton, takePhoto, test } from '../support/phone';
+import { enterText, pressButton, selectOption, takePhoto, test } from '../support/phone';
 
 const FINDINGS = 'Replaced the holding valve.';
 
@@ -11,7 +11,7 @@ async function submitNewCall(phone) {
   await enterText(phone, 'Customer', 'Ridgeway Builders');
   await enterText(phone, 'Complaint', 'Boom drifts down under load.');
   await pressButton(phone, 'Technician: Unassigned');
-  await phone.getByRole('radio', { name: 'Marco Ortiz' }).click();
+  await selectOption(phone, 'Marco Ortiz');
   await pressButton(phone, 'Save call');
 }
 

@@ -2,13 +2,9 @@ import { expect } from '@playwright/test';
 import { createPmJob } from '../../dev/testing/pmFixtures';
 import { createMachine, createTestShop } from '../../dev/testing/testShop';
 import { fetchHistoryPage } from '../../src/api/machineHistory';
-import { enterText, pressButton, takePhoto, test } from '../support/phone';
+import { enterText, pressButton, selectOption, selectTab, takePhoto, test } from '../support/phone';
 
 const NOTE = 'Lift hose chafed at the frame clamp.';
-
-function selectOption(phone, name) {
-  return phone.getByRole('radio', { name }).click();
-}
 
 async function recordPmWork(phone) {
   await pressButton(phone, 'Start timer');
@@ -42,13 +38,13 @@ test('a PM completed offline syncs with the follow-up call of its failed item', 
   const machine = await createMachine(shop);
   await createPmJob(shop, machine);
   const phone = await openPhone(shop.technician);
-  await phone.getByRole('tab', { name: 'PM 1' }).click();
+  await selectTab(phone, 'PM 1');
 
   await phone.context().setOffline(true);
   await pressButton(phone, /^250-hour service/);
   await recordPmWork(phone);
   await finishWithFollowUpCall(phone);
-  await phone.getByRole('tab', { name: 'Calls 1' }).click();
+  await selectTab(phone, 'Calls 1');
   await phone.context().setOffline(false);
 
   await pressButton(phone, /^Call 1/);

@@ -5,7 +5,7 @@ import {
   createTestShop,
   type TestShop,
 } from '../../dev/testing/testShop';
-import { takePhoto, test } from '../support/phone';
+import { getButton, takePhoto, test } from '../support/phone';
 
 let shop: TestShop;
 
@@ -13,10 +13,6 @@ test.beforeEach(async () => {
   shop = await createTestShop();
   await createCall(shop, await createMachine(shop));
 });
-
-function getButton(phone: Page, name: string | RegExp) {
-  return phone.locator('#root').getByRole('button', { name, exact: true });
-}
 
 async function openPhotos(phone: Page) {
   await getButton(phone, /U-104/).click();

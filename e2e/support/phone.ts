@@ -38,8 +38,21 @@ export async function submitSignIn(phone: Page, { email, password }: Credentials
   await phone.getByRole('button', { name: 'Sign in' }).click();
 }
 
+/** Excludes the notification banner, whose text can begin like that of a job's card. */
+export function getButton(phone: Page, name: string | RegExp) {
+  return phone.locator('#root').getByRole('button', { name, exact: true });
+}
+
 export function pressButton(phone: Page, name: string | RegExp) {
-  return phone.getByRole('button', { name, exact: true }).click();
+  return getButton(phone, name).click();
+}
+
+export function selectOption(phone: Page, name: string | RegExp) {
+  return phone.getByRole('radio', { name }).click();
+}
+
+export function selectTab(phone: Page, name: string | RegExp) {
+  return phone.getByRole('tab', { name }).click();
 }
 
 export function enterText(phone: Page, name: string, text: string) {

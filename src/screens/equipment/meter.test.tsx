@@ -11,14 +11,7 @@ import {
 async function renderMeter({ meterHours, lastDoneHours = meterHours }) {
   const rendered = await renderMachineDetail('technician', async (shop, machine) => {
     await recordPastReading(shop, machine, meterHours);
-    const { id, templateId, intervalHours, assigneeId } = await createSchedule(shop, machine);
-    await shop.dispatcher.applyOperation('updateSchedule', {
-      scheduleId: id,
-      templateId,
-      intervalHours,
-      assigneeId,
-      lastDoneHours,
-    });
+    await createSchedule(shop, machine, lastDoneHours);
   });
   await pressControl('tab', 'Meter');
   return rendered;
