@@ -41,7 +41,7 @@ export async function startTestServer(
   });
 
   process.env.TEST_SERVER_URL = `http://${listenAddress}`;
-  process.env.TEST_DATABASE_URL = getDatabaseUrl(runName);
+  process.env.TEST_DATABASE_URL = environment.DATABASE_URL ?? getDatabaseUrl(runName);
   process.env.TEST_MAIL_DIRECTORY = mailDirectory;
 
   return async () => {

@@ -80,6 +80,7 @@ func TestAnotherCompanysRecordsDoNotMatch(t *testing.T) {
 func TestOversizedBatchIsRefused(t *testing.T) {
 	t.Parallel()
 	shop := apitest.NewShop(t)
+	const maxBatchSize = 250
 	rows := slices.Repeat([]row{sampleRows["machines"]}, maxBatchSize+1)
 
 	response := shop.Dispatcher.Post("/imports", openapi.ImportBatch{Kind: "machines", Rows: rows})
