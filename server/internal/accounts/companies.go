@@ -55,13 +55,15 @@ func LoadCompanySettings(ctx context.Context, q database.Querier, companyID uuid
 		FROM companies WHERE id = $1`, companyID, now)
 }
 
-// UpdateCompanySettings applies the fields present in patch.
+// UpdateCompanySettings applies the fields present in patch. A new time zone can move the due date of
+// every schedule, so it expires the sync cursors.
 func UpdateCompanySettings(ctx context.Context, tx *database.CompanyTx, patch openapi.CompanySettingsPatch) error {
 	if err := validateSettings(ctx, tx, patch); err != nil {
 		return err
 	}
 	_, err := tx.Exec(ctx, `
 		UPDATE companies SET version = $2, name = coalesce(trim($3), name), address = coalesce(trim($4), address),
+			sync_epoch = CASE WHEN time_zone <> $5 THEN gen_random_uuid() ELSE sync_epoch END,
 			time_zone = coalesce($5, time_zone), currency = coalesce($6, currency),
 			labor_rate_cents = coalesce($7, labor_rate_cents), tax_rate_percent = coalesce($8, tax_rate_percent),
 			is_labor_taxable = coalesce($9, is_labor_taxable), are_parts_taxable = coalesce($10, are_parts_taxable),

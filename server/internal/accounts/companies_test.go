@@ -88,3 +88,13 @@ func TestReceivablesLockTheCurrencyAndTheFirstInvoiceNumber(t *testing.T) {
 		updateSettings(shop, apitest.Object{field: value}).RequireFieldError(openapi.ErrorCodeSettingLocked, field)
 	}
 }
+
+func TestTimeZoneChangeMakesPhonesReloadTheirDueDates(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	cursor := shop.Technician.PullPage().Cursor
+
+	updateSettings(shop, apitest.Object{"timeZone": "Australia/Sydney"})
+
+	shop.Technician.Get("/sync?since="+cursor).RequireFieldError(openapi.ErrorCodeCursorExpired, "since")
+}

@@ -13,7 +13,8 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-const deletedUserName = "Deleted user"
+// DeletedUserName replaces the name of a user whose personal data is deleted.
+const DeletedUserName = "Deleted user"
 
 // RequestDeletion records the actor's request and mails the administrators. A repeated request does nothing.
 func RequestDeletion(ctx context.Context, tx *database.CompanyTx, mailer Mailer) error {
@@ -80,7 +81,7 @@ func anonymizeUser(ctx context.Context, tx *database.CompanyTx, account openapi.
 		WITH failures AS (DELETE FROM login_failures WHERE email_hash = `+emailHashSQL+`)
 		UPDATE users SET name = $4, email = NULL, password_hash = NULL, active = false, last_synced_at = NULL,
 			deletion_requested_at = NULL, is_deleted = true, version = $5
-		WHERE company_id = $2 AND id = $3`, account.Email, tx.CompanyID, account.ID, deletedUserName, tx.Revision)
+		WHERE company_id = $2 AND id = $3`, account.Email, tx.CompanyID, account.ID, DeletedUserName, tx.Revision)
 	if err != nil {
 		return fmt.Errorf("anonymize user %s: %w", account.ID, err)
 	}

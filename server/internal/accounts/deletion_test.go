@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"wrenchline/server/internal/apitest"
@@ -148,4 +149,23 @@ func TestLastAdministratorCannotBeDeleted(t *testing.T) {
 	requestDeletion(shop.Admin)
 
 	deletePersonalData(shop, shop.Admin).RequireError(http.StatusUnprocessableEntity, openapi.ErrorCodeLastAdministrator)
+}
+
+func TestDeletionRemovesTheNameFromAnIssuedInvoice(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	updateSettings(shop, apitest.Object{"laborRateCents": 120_00})
+	shop.CreateCustomer("Harbor Paving")
+	callID, invoiceID := shop.DispatchCall("U-104").ID, uuid.New()
+	shop.Technician.ApplyOperation("saveLaborEntry", shop.Technician.BuildLaborPayload(callID, time.Hour))
+	shop.Technician.ApplyOperation("flagDamage", apitest.Object{"jobId": callID, "note": "Bent boom"})
+	photoFields := apitest.Object{"id": uuid.New(), "jobId": callID, "jobType": "call", "isDamage": true}
+	shop.Technician.UploadPhoto(photoFields, apitest.BuildJPEG(t, 16, 12)).RequireStatus(http.StatusOK)
+	shop.Technician.ApplyOperation("completeCall", apitest.Object{"jobId": callID, "findings": "Straightened the boom"})
+	shop.Dispatcher.ApplyOperation("draftInvoice", apitest.Object{"invoiceId": invoiceID, "jobId": callID, "damageDecision": "repair_only"})
+	shop.Dispatcher.ApplyOperation("issueInvoice", apitest.Object{"invoiceId": invoiceID, "expectedTotalCents": 120_00})
+
+	fulfillDeletionRequest(shop)
+
+	require.Empty(t, findTablesContaining(t, shop, shop.Technician.Name))
 }

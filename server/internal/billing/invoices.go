@@ -26,6 +26,7 @@ type invoiceState struct {
 	CreditedTaxCents  int64
 	LineCount         int
 	UnpricedLineCount int
+	IsJobOpen         bool
 }
 
 // IssueInvoice gives a draft the next number and freezes its parties, currency, tax and photos.
@@ -62,6 +63,9 @@ func IssueInvoice(ctx context.Context, tx *database.CompanyTx, payload openapi.I
 
 func validateDraft(draft invoiceState, expectedTotalCents int64) error {
 	switch {
+	case draft.IsJobOpen:
+		// Issuing would freeze the labor and parts of a job that a technician is working on.
+		return apperror.New(openapi.ErrorCodeJobNotBillable, "the job of invoice %s was reopened", draft.ID)
 	case draft.LineCount == 0:
 		return apperror.New(openapi.ErrorCodeInvoiceEmpty, "invoice %s has no lines", draft.ID)
 	case draft.UnpricedLineCount > 0:
@@ -124,7 +128,8 @@ func requireIssuedInvoice(ctx context.Context, tx *database.CompanyTx, invoiceID
 
 func loadInvoiceState(ctx context.Context, tx *database.CompanyTx, invoiceID uuid.UUID) (invoiceState, error) {
 	invoice, err := database.QueryRecord[invoiceState](ctx, tx, `
-		SELECT id, customer_id, status, total_cents, tax_cents, balance_cents, lines.*, credits.*
+		SELECT id, customer_id, status, total_cents, tax_cents, balance_cents, lines.*, credits.*,
+			(SELECT closed_at IS NULL FROM jobs WHERE company_id = $1 AND id = invoice_details.job_id) AS is_job_open
 		FROM invoice_details,
 			(SELECT count(*) AS line_count, count(*) - count(unit_price_cents) AS unpriced_line_count
 				FROM invoice_lines WHERE company_id = $1 AND invoice_id = $2) AS lines,

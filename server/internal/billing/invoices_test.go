@@ -182,3 +182,14 @@ func TestInvoiceListFiltersByStatus(t *testing.T) {
 		require.Equal(t, expected, actual, "status %s", status)
 	}
 }
+
+func TestDraftOfAReopenedCallCannotBeIssued(t *testing.T) {
+	t.Parallel()
+	shop := newShop(t)
+	draft := shop.createDraft(100_00)
+	shop.Dispatcher.PullPage()
+
+	shop.Dispatcher.ApplyOperation("reopenCall", object{"jobId": draft.JobID})
+
+	shop.requireRejection("issueInvoice", buildIssuePayload(draft), openapi.ErrorCodeJobNotBillable)
+}

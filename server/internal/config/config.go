@@ -6,9 +6,12 @@ import (
 	"fmt"
 	"net"
 	"net/url"
+	"os"
+	"path/filepath"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 )
 
 const minJWTSecretBytes = 32
@@ -48,7 +51,11 @@ type S3 struct {
 
 // LoadDatabase reads the Database configuration from environment.
 func LoadDatabase(environment map[string]string) (Database, error) {
-	return env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	database, err := env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	if err != nil {
+		return Database{}, err
+	}
+	return database, database.validateBcryptCost()
 }
 
 // LoadServer reads and validates the Server configuration from environment.
@@ -60,8 +67,25 @@ func LoadServer(environment map[string]string) (Server, error) {
 	server.PublicURL = strings.TrimRight(server.PublicURL, "/")
 	return server, errors.Join(
 		server.validateSecret(), server.validateTransport(), server.validatePublicURL(),
-		server.validatePhotoStore(), server.SMTP.validateRelay(),
+		server.validateBcryptCost(), server.validateWebDirectory(), server.validatePhotoStore(), server.SMTP.validateRelay(),
 	)
+}
+
+func (d Database) validateBcryptCost() error {
+	if d.BcryptCost < bcrypt.MinCost || d.BcryptCost > bcrypt.MaxCost {
+		return fmt.Errorf("BCRYPT_COST %d is outside %d to %d", d.BcryptCost, bcrypt.MinCost, bcrypt.MaxCost)
+	}
+	return nil
+}
+
+func (s Server) validateWebDirectory() error {
+	if s.WebDirectory == "" {
+		return nil
+	}
+	if _, err := os.Stat(filepath.Join(s.WebDirectory, "index.html")); err != nil {
+		return fmt.Errorf("WEB_DIRECTORY is not a build of the office app: %w", err)
+	}
+	return nil
 }
 
 func (s Server) validateSecret() error {

@@ -57,6 +57,8 @@ func TestErrorNamesTheInvalidVariable(t *testing.T) {
 		"DATABASE_URL":    {"DATABASE_URL": ""},
 		"REDIS_URL":       {"REDIS_URL": ""},
 		"JWT_SECRET":      {"JWT_SECRET": "short"},
+		"BCRYPT_COST":     {"BCRYPT_COST": "32"},
+		"WEB_DIRECTORY":   {"WEB_DIRECTORY": t.TempDir()},
 		"PUBLIC_URL":      {"PUBLIC_URL": "wrenchline.example"},
 		"LISTEN_ADDRESS":  {"LISTEN_ADDRESS": "8080"},
 		"TRUSTED_PROXIES": {"LISTEN_ADDRESS": "0.0.0.0:8080"},

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"wrenchline/server/internal/accounts"
+	"wrenchline/server/internal/billing"
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/jobs"
 	"wrenchline/server/internal/openapi"
@@ -84,6 +85,9 @@ func (s *Server) DeletePersonalData(
 ) (openapi.DeletePersonalDataResponseObject, error) {
 	return openapi.DeletePersonalData204Response{}, database.RunCompanyTx(ctx, s.DB, getActor(ctx), func(tx *database.CompanyTx) error {
 		if err := jobs.StopUserTimer(ctx, tx, request.ID); err != nil {
+			return err
+		}
+		if err := billing.AnonymizeUser(ctx, tx, request.ID); err != nil {
 			return err
 		}
 		return accounts.DeletePersonalData(ctx, tx, s.AccountMailer, request.ID)

@@ -2,30 +2,25 @@ package inventory
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"wrenchline/server/internal/database"
 )
 
 // DrawPart takes a job's catalog part from the actor's truck, and what the truck lacks from the shop.
-// The shop's stock may become negative: a technician is never blocked. A free-text part is ignored.
+// The shop's stock may become negative: a technician is never blocked.
 func DrawPart(ctx context.Context, tx *database.CompanyTx, partUsageID uuid.UUID) error {
 	usage, err := database.QueryRecord[movement](ctx, tx, `
 		SELECT 'use' AS kind, usage.id AS part_usage_id, job_id, catalog_part_id, quantity, cost_cents AS unit_cost_cents
 		FROM part_usages AS usage JOIN catalog_parts AS part ON part.company_id = $1 AND part.id = catalog_part_id
 		WHERE usage.company_id = $1 AND usage.id = $2`, tx.CompanyID, partUsageID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
-	}
 	if err != nil {
 		return err
 	}
-	truckQuantity, err := getQuantityOnHand(ctx, tx, usage.CatalogPartID, &tx.UserID)
+	truckQuantity, err := getTruckQuantityAtUse(ctx, tx, usage.CatalogPartID)
 	if err != nil {
 		return err
 	}
@@ -35,6 +30,22 @@ func DrawPart(ctx context.Context, tx *database.CompanyTx, partUsageID uuid.UUID
 	truckDraw.Quantity = decimal.Min(usage.Quantity, truckQuantity).Neg()
 	shopDraw.Quantity = usage.Quantity.Neg().Sub(truckDraw.Quantity)
 	return insertJobMovements(ctx, tx, []movement{truckDraw, shopDraw})
+}
+
+// getTruckQuantityAtUse adds back what counts have removed from the actor's truck since an offline phone used the part.
+func getTruckQuantityAtUse(ctx context.Context, tx *database.CompanyTx, catalogPartID uuid.UUID) (decimal.Decimal, error) {
+	var quantity decimal.Decimal
+	err := tx.QueryRow(ctx, `
+		SELECT coalesce(sum(quantity), 0) - (
+			SELECT least(sum(quantity), 0) FROM stock_movements
+			WHERE company_id = $1 AND catalog_part_id = $2 AND truck_user_id = $3 AND kind = 'count' AND moved_at > $4
+		)
+		FROM stock_levels WHERE company_id = $1 AND catalog_part_id = $2 AND truck_user_id = $3`,
+		tx.CompanyID, catalogPartID, tx.UserID, tx.Origin.PerformedAt).Scan(&quantity)
+	if err != nil {
+		return quantity, fmt.Errorf("read truck stock of part %s: %w", catalogPartID, err)
+	}
+	return quantity, nil
 }
 
 // ReturnPart reverses DrawPart, at the locations that the part was drawn from.

@@ -66,3 +66,16 @@ func TestUseBeforeACountIsNotDeductedAgainWhenItSyncs(t *testing.T) {
 
 	require.Equal(t, 3.0, shop.GetStock(part.ID).Part.TotalQuantity)
 }
+
+func TestUseBeforeATruckCountIsNotDrawnFromTheShop(t *testing.T) {
+	t.Parallel()
+	shop, part := createStockedShop(t, 10)
+	transferToTruck(shop, part, 2).RequireStatus(http.StatusOK)
+	operation := shop.Technician.BuildOperation("addPart", buildUsagePayload(shop, shop.Technician, part, 2))
+	shop.Clock.AdvanceTime(time.Hour)
+	shop.Dispatcher.ApplyOperation("countStock", apitest.Object{"catalogPartId": part.ID, "quantity": 0, "truckUserId": shop.Technician.ID})
+
+	shop.Technician.Post("/outbox", operation).RequireStatus(http.StatusOK)
+
+	require.Equal(t, []openapi.StockLevel{{Quantity: 8}}, shop.GetStock(part.ID).Levels)
+}

@@ -79,12 +79,23 @@ func LoadJobForUpdate(ctx context.Context, tx *database.CompanyTx, jobID uuid.UU
 }
 
 func loadCallForUpdate(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID) (*Job, error) {
+	return loadJobOfType(ctx, tx, jobID, openapi.JobTypeCall)
+}
+
+func loadJobOfType(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID, expectedType openapi.JobType) (*Job, error) {
 	job, err := LoadJobForUpdate(ctx, tx, jobID)
 	if err != nil {
 		return nil, err
 	}
-	if job.Type != openapi.JobTypeCall {
-		return nil, apperror.NewField(openapi.ErrorCodeFieldInvalid, "jobId", "job %s is not a call", jobID)
+	if job.Type != expectedType {
+		return nil, apperror.NewField(
+			openapi.ErrorCodeFieldInvalid,
+			"jobId",
+			"job %s has type %s, expected %s",
+			jobID,
+			job.Type,
+			expectedType,
+		)
 	}
 	return job, nil
 }

@@ -18,18 +18,19 @@ type NewPmJob struct {
 }
 
 // InsertPmJobs creates PM jobs without checklists and notifies their assignees. A job is unassigned when its
-// schedule's assignee is disabled.
+// schedule's assignee is disabled. An assignee whose own operation creates the job receives it in the response.
 func InsertPmJobs(ctx context.Context, tx *database.CompanyTx, newJobs []NewPmJob) error {
 	inserted, err := database.QueryRecords[Job](ctx, tx, `
 		INSERT INTO jobs (company_id, id, type, status, machine_id, schedule_id, name, due_reason, due_hours, due_date,
-			assignee_id, assigned_at, created_at, updated_at, version)
+			assignee_id, assigned_at, delivered_at, created_at, updated_at, version)
 		SELECT $1, job.id, 'pm', 'due', schedule.machine_id, schedule.id, template.name, job.due_reason, next_due_hours, next_due_date,
-			assignee.id, CASE WHEN assignee.id IS NOT NULL THEN $3::timestamptz END, $3, $4, $5
+			assignee.id, CASE WHEN assignee.id IS NOT NULL THEN $3::timestamptz END,
+			CASE WHEN assignee.id = $6 THEN $4::timestamptz END, $3, $4, $5
 		FROM json_to_recordset($2) AS job (id uuid, schedule_id uuid, due_reason text)
 		JOIN pm_schedule_states AS schedule ON schedule.company_id = $1 AND schedule.id = job.schedule_id
 		JOIN pm_templates AS template ON template.company_id = $1 AND template.id = schedule.template_id
 		LEFT JOIN users AS assignee ON assignee.company_id = $1 AND assignee.id = schedule.assignee_id AND assignee.active
-		RETURNING id, assignee_id`, tx.CompanyID, newJobs, tx.Origin.PerformedAt, tx.Now, tx.Revision)
+		RETURNING id, assignee_id`, tx.CompanyID, newJobs, tx.Origin.PerformedAt, tx.Now, tx.Revision, tx.UserID)
 	if err != nil {
 		return err
 	}

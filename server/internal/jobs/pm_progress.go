@@ -6,18 +6,13 @@ import (
 
 	"github.com/google/uuid"
 
-	"wrenchline/server/internal/apperror"
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
 )
 
 // LoadPmJobForUpdate is LoadJobForUpdate for an operation that applies only to PM jobs.
 func LoadPmJobForUpdate(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID) (*Job, error) {
-	job, err := LoadJobForUpdate(ctx, tx, jobID)
-	if err == nil && job.Type != openapi.JobTypePm {
-		return nil, apperror.NewField(openapi.ErrorCodeFieldInvalid, "jobId", "job %s is not a PM job", jobID)
-	}
-	return job, err
+	return loadJobOfType(ctx, tx, jobID, openapi.JobTypePm)
 }
 
 // AcceptChecklistChange applies the rules for an answer or an added item. The assignee's first one starts the job.

@@ -63,6 +63,9 @@ func StopTimer(ctx context.Context, tx *database.CompanyTx, payload openapi.Stop
 		return err
 	}
 	entry, err := findLaborEntry(ctx, tx, job.ID, payload.LaborEntryID)
+	if err == nil && entry == nil {
+		entry, err = restoreTimer(ctx, tx, job, payload.LaborEntryID)
+	}
 	if err != nil || entry == nil || entry.IsFinal {
 		return err
 	}
@@ -86,6 +89,23 @@ func StopTimer(ctx context.Context, tx *database.CompanyTx, payload openapi.Stop
 		return fmt.Errorf("stop timer %s: %w", payload.LaborEntryID, err)
 	}
 	return FlagLateEntry(ctx, tx, job, openapi.ReviewKindLateLabor, "")
+}
+
+// restoreTimer inserts the user's entry whose startTimer the database lacks, as it does after a restore.
+// It returns nil for a removed entry, and for a dispatcher who can be stopping another user's timer.
+func restoreTimer(ctx context.Context, tx *database.CompanyTx, job *Job, entryID uuid.UUID) (*laborEntry, error) {
+	if tx.IsDispatcher() && !isActor(tx, job.AssigneeID) {
+		return nil, nil
+	}
+	startIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
+		SELECT id FROM operations
+		WHERE company_id = $1 AND job_id = $2 AND op = 'startTimer' AND lower(payload ->> 'laborEntryId') = $3`,
+		tx.CompanyID, job.ID, entryID.String())
+	if err != nil || len(startIDs) > 0 {
+		return nil, err
+	}
+	entry := &laborEntry{UserID: tx.UserID, EndAt: &tx.Origin.PerformedAt}
+	return entry, insertTimer(ctx, tx, openapi.StartTimerPayload{JobID: job.ID, LaborEntryID: entryID}, entry.EndAt)
 }
 
 // StopUserTimer gives the user's running timer, if there is one, a provisional end.

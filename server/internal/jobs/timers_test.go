@@ -134,3 +134,22 @@ func TestTechnicianCannotStopAnotherUsersTimer(t *testing.T) {
 
 	f.sendFromPhone("stopTimer", apitest.Object{"laborEntryId": entryID, "startAt": f.Clock.Now()}).RequireStatus(http.StatusForbidden)
 }
+
+// A restore loses a startTimer that was acknowledged after the backup.
+func TestStopWithoutAStoredStartKeepsTheLabor(t *testing.T) {
+	t.Parallel()
+	f := newCallFixture(t, nil)
+
+	f.applyFromPhone("stopTimer", apitest.Object{"laborEntryId": uuid.New(), "startAt": f.Clock.Now().Add(-time.Hour)})
+
+	require.Equal(t, []int{60}, f.listLaborMinutes())
+}
+
+func TestOfficeStopWithoutAStoredStartAddsNoLabor(t *testing.T) {
+	t.Parallel()
+	f := newCallFixture(t, nil)
+
+	f.applyFromOffice("stopTimer", apitest.Object{"laborEntryId": uuid.New(), "startAt": f.Clock.Now().Add(-time.Hour)})
+
+	require.Empty(t, f.listLaborMinutes())
+}

@@ -209,3 +209,12 @@ func TestStartServiceIsRejected(t *testing.T) {
 		})
 	}
 }
+
+func TestJobFromTheAssigneesOwnReadingIsDelivered(t *testing.T) {
+	shop := newFixture(t)
+	shop.addSchedule(object{"lastDoneHours": 500})
+
+	shop.Technician.ApplyOperation("recordReading", shop.buildReading(760))
+
+	require.NotNil(t, shop.getOpenJob().DeliveredAt)
+}

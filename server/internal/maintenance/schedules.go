@@ -17,9 +17,6 @@ func CreateSchedule(ctx context.Context, tx *database.CompanyTx, payload openapi
 	if err := InsertSchedules(ctx, tx, []openapi.CreateSchedulePayload{payload}); err != nil {
 		return err
 	}
-	if err := restoreTemplates(ctx, tx, payload.MachineID); err != nil {
-		return err
-	}
 	return reconcileJobs(ctx, tx, payload.MachineID)
 }
 
@@ -115,6 +112,9 @@ func InsertSchedules(ctx context.Context, tx *database.CompanyTx, schedules []op
 		tx.MarkAffected(database.Schedules, schedule.ID)
 	}
 	if err := checkScheduleLimit(ctx, tx, machineIDs); err != nil {
+		return err
+	}
+	if err := restoreTemplates(ctx, tx, machineIDs...); err != nil {
 		return err
 	}
 	return refreshBaselines(ctx, tx, machineIDs)

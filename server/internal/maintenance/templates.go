@@ -75,14 +75,14 @@ func ListTemplates(
 	return openapi.TemplatePage{Items: items, TotalCount: totalCount}, err
 }
 
-// restoreTemplates unarchives the templates of a machine's active schedules. One can be archived while a schedule
+// restoreTemplates unarchives the templates of the machines' active schedules. One can be archived while a schedule
 // waits in an outbox, or while its machine is retired.
-func restoreTemplates(ctx context.Context, tx *database.CompanyTx, machineID uuid.UUID) error {
+func restoreTemplates(ctx context.Context, tx *database.CompanyTx, machineIDs ...uuid.UUID) error {
 	templateIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
 		UPDATE pm_templates SET is_archived = false, version = $3
 		WHERE company_id = $1 AND is_archived
-			AND id IN (SELECT template_id FROM pm_schedule_states WHERE company_id = $1 AND machine_id = $2 AND is_active)
-		RETURNING id`, tx.CompanyID, machineID, tx.Revision)
+			AND id IN (SELECT template_id FROM pm_schedule_states WHERE company_id = $1 AND machine_id = ANY($2) AND is_active)
+		RETURNING id`, tx.CompanyID, machineIDs, tx.Revision)
 	tx.MarkAffected(database.Templates, templateIDs...)
 	return err
 }

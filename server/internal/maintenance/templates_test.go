@@ -60,3 +60,15 @@ func TestTemplatesSortByMachineCount(t *testing.T) {
 
 	require.Equal(t, []int{0, 1}, []int{templates[0].MachineCount, templates[1].MachineCount})
 }
+
+func TestAppliedScheduleRestoresATemplateArchivedMeanwhile(t *testing.T) {
+	shop := newFixture(t)
+	template := shop.CreateTemplate("Annual", "Test the horn")
+	shop.Admin.ApplyOperation("archiveTemplate", object{"templateId": template.ID})
+
+	shop.Dispatcher.ApplyOperation("applySchedule", object{
+		"machineIds": []any{shop.CreateMachine("U-900").ID}, "templateId": template.ID, "intervalDays": 365,
+	})
+
+	require.Len(t, shop.listTemplates(""), 1)
+}

@@ -4,8 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 	"os"
 	"path/filepath"
+	"strings"
 )
 
 const directoryMode = 0o700
@@ -25,7 +27,7 @@ func newDiskStore(rootDirectory string) (diskStore, error) {
 func (s diskStore) writeObject(_ context.Context, key string, content []byte) error {
 	path := filepath.Join(s.rootDirectory, key)
 	directory := filepath.Dir(path)
-	if err := os.MkdirAll(directory, directoryMode); err != nil {
+	if err := s.createSubdirectories(filepath.Dir(key)); err != nil {
 		return err
 	}
 	file, err := os.CreateTemp(directory, ".upload-*")
@@ -45,6 +47,24 @@ func (s diskStore) writeObject(_ context.Context, key string, content []byte) er
 
 func (s diskStore) readObject(_ context.Context, key string) ([]byte, error) {
 	return os.ReadFile(filepath.Join(s.rootDirectory, key))
+}
+
+// createSubdirectories fails when the root is missing, because files written in place of an unmounted
+// volume would be hidden once it is mounted.
+func (s diskStore) createSubdirectories(relativePath string) error {
+	parent := s.rootDirectory
+	for name := range strings.SplitSeq(relativePath, string(filepath.Separator)) {
+		directory := filepath.Join(parent, name)
+		err := os.Mkdir(directory, directoryMode)
+		if err == nil {
+			err = syncDirectory(parent)
+		}
+		if err != nil && !errors.Is(err, fs.ErrExist) {
+			return err
+		}
+		parent = directory
+	}
+	return nil
 }
 
 func syncDirectory(path string) error {

@@ -194,3 +194,13 @@ func TestRepeatedUploadDoesNotRestoreARemovedPhoto(t *testing.T) {
 
 	downloadPhoto(shop.Technician, fields, "full").RequireStatus(http.StatusNotFound)
 }
+
+// An unmounted volume looks like this, and files written meanwhile would be hidden once it is mounted.
+func TestUploadDoesNotRecreateAMissingPhotoDirectory(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	fields := apitest.BuildPhotoFields(shop.DispatchCall("U-104").ID)
+	require.NoError(t, os.Remove(shop.API.Config.PhotoDirectory))
+
+	shop.Technician.UploadPhoto(fields, apitest.BuildJPEG(t, 16, 12)).RequireStatus(http.StatusInternalServerError)
+}
