@@ -12,9 +12,16 @@ func (s *scenario) readRecords() {
 	} {
 		s.getPath(path)
 	}
-	for _, path := range []string{"/invoice-lines", "/payment-entries", "/credit-note-entries", "/reports/summary"} {
+	for _, path := range []string{"/invoice-lines", "/payment-entries", "/credit-note-entries"} {
 		s.getPath(path + marchQuery)
 	}
+	for _, report := range []string{
+		"summary", "service", "service/calls", "pm-on-time", "pm-on-time/jobs", "revenue", "revenue/customers", "revenue/entries", "labor",
+		"maintenance-cost", "maintenance-cost/machines", "maintenance-cost/jobs", "damage", "damage/calls", "unbilled", "unbilled/jobs",
+	} {
+		s.getPath("/reports/" + report + marchQuery)
+	}
+	s.getPath("/reports/labor/jobs" + marchQuery + "&technicianId=" + s.Technician.ID.String())
 	for _, suffix := range []string{"", "/balance", "/statement" + marchQuery, "/statement/pdf" + marchQuery} {
 		s.getPath("/customers/{id}"+suffix, customerID)
 	}
