@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { addMinutes } from 'date-fns';
 import type { CreateCallPayload, Customer } from '../../src/api/schema';
 import type { ApiUser } from '../api/apiUser';
-import type { SampleRepair } from './sampleFleet';
+import { uploadPhoto } from '../api/uploadPhoto';
+import type { SampleDamage, SampleRepair } from './sampleFleet';
 import type { SampleShop } from './sampleShop';
 
 type CallFields = Omit<CreateCallPayload, 'id' | 'customerName'>;
@@ -58,4 +60,19 @@ export async function recordVisit(shop: SampleShop, visit: Visit): Promise<Date>
     endTime,
   );
   return endTime;
+}
+
+export async function flagDamage(
+  technician: ApiUser,
+  jobId: string,
+  { note, photoFileName }: SampleDamage,
+  time: Date,
+): Promise<void> {
+  await technician.applyOperation('flagDamage', { jobId, note }, time);
+  await uploadPhoto(technician, readFileSync(`dev/seed/photos/${photoFileName}`), {
+    jobId,
+    jobType: 'call',
+    isDamage: 'true',
+    takenAt: time.toISOString(),
+  });
 }

@@ -14,7 +14,13 @@ export interface SampleRepair {
   findings: string;
   minutes: number;
   quantitiesByPartNumber: Record<string, number>;
-  damageNote?: string;
+  damage?: SampleDamage;
+}
+
+export interface SampleDamage {
+  note: string;
+  /** A drawing in dev/seed/photos. */
+  photoFileName: string;
 }
 
 export const REPAIRS = {
@@ -56,14 +62,20 @@ export const REPAIRS = {
     findings: 'Joystick sheared at the base. Replaced and calibrated it.',
     minutes: 110,
     quantitiesByPartNumber: { 'JS-7810': 1 },
-    damageNote: 'Control box struck by falling material; joystick broken off.',
+    damage: {
+      note: 'Control box struck by falling material; joystick broken off.',
+      photoFileName: 'broken-joystick.jpg',
+    },
   },
   brokenGlass: {
     complaint: 'Door glass is broken.',
     findings: 'Removed the broken glass and fitted a new pane and seal.',
     minutes: 120,
     quantitiesByPartNumber: { 'DG-6600': 1 },
-    damageNote: 'Rebar went through the cab door during demolition.',
+    damage: {
+      note: 'Rebar went through the cab door during demolition.',
+      photoFileName: 'broken-door-glass.jpg',
+    },
   },
 } satisfies Record<string, SampleRepair>;
 
@@ -140,10 +152,10 @@ export const MODELS: SampleModel[] = [
 ];
 
 export const CUSTOMER_OWNED_MODEL: SampleModel = {
-  unitNumbers: [1, 2],
+  unitNumbers: [1, 2, 3, 4, 5, 6, 7, 8, 9],
   make: 'Case',
   model: '580N',
   description: 'Backhoe loader',
   dailyHours: 3,
-  repairs: [hoseLeak, overheating, lowPower],
+  repairs: [hoseLeak, overheating, lowPower, boomDrift, noStart],
 };

@@ -3,7 +3,7 @@ import type { CatalogPart, Customer, Machine } from '../../src/api/schema';
 import type { ApiUser } from '../api/apiUser';
 import type { SampleModel } from './sampleFleet';
 
-export const HISTORY_DAYS = 120;
+export const HISTORY_DAYS = 180;
 
 export interface SampleMachine extends Machine {
   sampleModel: SampleModel;
@@ -27,6 +27,6 @@ export function getPastHours(machine: SampleMachine, daysAgo: number): number {
 }
 
 /** Indexes `items` cyclically, so that the sample shop is the same on every run. */
-export function pickItem<Item>(items: Item[], index: number): Item {
+export function pickItem<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length];
 }

@@ -12,7 +12,10 @@ import {
   type SampleShop,
 } from './sampleShop';
 
-export async function seedMachines(dispatcher: ApiUser, owner: Customer): Promise<SampleMachine[]> {
+export async function seedMachines(
+  dispatcher: ApiUser,
+  customers: Customer[],
+): Promise<SampleMachine[]> {
   const machines: SampleMachine[] = [];
   for (const sampleModel of [...MODELS, CUSTOMER_OWNED_MODEL]) {
     const { make, model, description } = sampleModel;
@@ -28,7 +31,7 @@ export async function seedMachines(dispatcher: ApiUser, owner: Customer): Promis
           model,
           description,
           year: 2019 + (number % 6),
-          ownerCustomerId: isCustomerOwned ? owner.id : null,
+          ownerCustomerId: isCustomerOwned ? pickItem(customers, number).id : null,
         },
         getPastTime(HISTORY_DAYS),
       );

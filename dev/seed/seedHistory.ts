@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes, isWeekend } from 'date-fns';
 import type { PmJob } from '../../src/api/schema';
-import { createCall, recordVisit } from './jobSteps';
+import { createCall, flagDamage, recordVisit } from './jobSteps';
 import {
   getPastHours,
   getPastTime,
@@ -11,9 +11,11 @@ import {
   type SampleShop,
 } from './sampleShop';
 
-const READING_INTERVAL_DAYS = 10;
+const READING_INTERVAL_DAYS = 14;
+/** Each is shorter than the reading interval, so a service precedes the machine's next reading. */
+const SERVICE_DELAY_DAYS = [1, 0, 3, 2, 9, 1, 5, 0, 2, 4, 11];
 /** PM jobs and damage reviews from the last few days are left open. */
-const OPEN_WORK_DAYS = 14;
+const OPEN_WORK_DAYS = 7;
 
 /** Replays the past months day by day: meter readings, the PM jobs that they trigger, and repairs. */
 export async function seedHistory(shop: SampleShop): Promise<void> {
@@ -41,8 +43,14 @@ async function seedReading(
     getPastTime(daysAgo, 6),
   );
   const dueJob = pmJobs.find(pmJob => pmJob.status === 'due');
-  if (dueJob && daysAgo > OPEN_WORK_DAYS) {
-    await seedService(shop, dueJob, hours, getPastTime(daysAgo, 7));
+  const serviceDaysAgo = daysAgo - pickItem(SERVICE_DELAY_DAYS, daysAgo);
+  if (dueJob && serviceDaysAgo > OPEN_WORK_DAYS) {
+    await seedService(
+      shop,
+      dueJob,
+      getPastHours(machine, serviceDaysAgo),
+      getPastTime(serviceDaysAgo, 7),
+    );
   }
 }
 
@@ -77,10 +85,14 @@ async function seedService(
 }
 
 async function seedRepair(shop: SampleShop, daysAgo: number): Promise<void> {
+  const isCustomerOwned = daysAgo % 3 === 0;
+  const candidates = shop.machines.filter(
+    ({ ownerCustomerId }) => Boolean(ownerCustomerId) === isCustomerOwned,
+  );
   // Squaring repeats some machines within a month, which the repeat-machine report needs.
-  const machine = pickItem(shop.machines, daysAgo ** 2 % 41);
+  const machine = pickItem(candidates, daysAgo ** 2 % 41);
   const technician = pickItem(shop.technicians, daysAgo);
-  const repair = pickItem(machine.sampleModel.repairs, daysAgo);
+  const repair = pickItem(machine.sampleModel.repairs, daysAgo % 13);
   const owner = shop.customers.find(({ id }) => id === machine.ownerCustomerId);
   const callTime = getPastTime(daysAgo, 9);
 
@@ -98,11 +110,11 @@ async function seedRepair(shop: SampleShop, daysAgo: number): Promise<void> {
   );
   const startTime = addMinutes(callTime, 40 + ((daysAgo * 37) % 240));
   const endTime = await recordVisit(shop, { ...repair, jobId, technician, startTime });
-  if (repair.damageNote) {
-    await technician.applyOperation('flagDamage', { jobId, note: repair.damageNote }, endTime);
+  if (repair.damage) {
+    await flagDamage(technician, jobId, repair.damage, endTime);
   }
   await technician.applyOperation('completeCall', { jobId, findings: repair.findings }, endTime);
-  if (repair.damageNote && daysAgo > OPEN_WORK_DAYS) {
+  if (repair.damage && daysAgo > OPEN_WORK_DAYS) {
     await shop.dispatcher.applyOperation('reviewDamage', { jobId }, endTime);
   }
 }

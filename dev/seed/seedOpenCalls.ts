@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addHours, startOfHour, subMinutes } from 'date-fns';
 import type { CreateCallPayload } from '../../src/api/schema';
-import { createCall, recordVisit } from './jobSteps';
+import { createCall, flagDamage, recordVisit } from './jobSteps';
 import { REPAIRS, type SampleRepair } from './sampleFleet';
 import type { SampleShop } from './sampleShop';
 
@@ -60,11 +60,7 @@ export async function seedOpenCalls(shop: SampleShop): Promise<void> {
     technician: priya,
     startTime: getRecentTime(200),
   });
-  await priya.applyOperation(
-    'flagDamage',
-    { jobId: damageJobId, note: REPAIRS.brokenGlass.damageNote },
-    damageTime,
-  );
+  await flagDamage(priya, damageJobId, REPAIRS.brokenGlass.damage, damageTime);
 
   const runningJobId = await createOpenCall(shop, {
     unitNumber: 'U-104',

@@ -4,7 +4,7 @@ import { ADMIN_LOGIN, DISPATCHER_LOGIN, TECHNICIAN_LOGINS, type DevLogin } from 
 import { createCompany } from '../server/binary';
 import type { SampleShop } from './sampleShop';
 import { seedBilling } from './seedBilling';
-import { seedCatalog } from './seedCatalog';
+import { seedCatalog, seedTruckStock } from './seedCatalog';
 import { seedCustomers } from './seedCustomers';
 import { seedAnnualSchedules, seedEngineSchedules, seedMachines } from './seedFleet';
 import { seedHistory } from './seedHistory';
@@ -14,9 +14,10 @@ const COMPANY_SETTINGS: CompanySettingsPatch = {
   address: '4180 Foundry Road\nTacoma, WA 98421',
   laborRateCents: 13500,
   taxRatePercent: 10.3,
+  firstInvoiceNumber: 1041,
 };
 
-/** Creates a rental shop with four months of history, through the same API that its users call. */
+/** Creates a rental shop with six months of history, through the same API that its users call. */
 export async function seedShop(serverUrl: string, databaseUrl: string): Promise<SampleShop> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   createCompany(databaseUrl, { name: 'Summit Rentals', timeZone, admin: ADMIN_LOGIN });
@@ -35,12 +36,13 @@ export async function seedShop(serverUrl: string, databaseUrl: string): Promise<
     customers,
     technicians: await Promise.all(TECHNICIAN_LOGINS.map(createUser)),
     catalog: await seedCatalog(dispatcher),
-    machines: await seedMachines(dispatcher, customers[2]),
+    machines: await seedMachines(dispatcher, customers),
   };
   await seedEngineSchedules(shop);
   await seedAnnualSchedules(shop);
   await seedHistory(shop);
   await seedOpenCalls(shop);
-  await seedBilling(dispatcher);
+  await seedTruckStock(shop);
+  await seedBilling(dispatcher, databaseUrl);
   return shop;
 }

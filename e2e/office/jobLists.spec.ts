@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createCall } from '../../dev/testing/testShop';
-import { addPart, test, uploadPhoto } from '../support/jobs';
+import { addPart, test, uploadScreenshot } from '../support/jobs';
 import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
 
 test('the job list is searched by complaint', async ({ page, shop, machine }) => {
@@ -27,7 +27,7 @@ test('the job list is filtered to unassigned work', async ({ page, shop, machine
 test('reviewed damage leaves the Damage inbox', async ({ page, shop, machine }) => {
   const call = await createCall(shop, machine);
   await shop.technician.applyOperation('flagDamage', { jobId: call.id, note: 'Bent boom' });
-  await uploadPhoto(page, shop, call, { isDamage: 'true' });
+  await uploadScreenshot(page, shop, call, { isDamage: 'true' });
   await signInToOffice(page, shop.dispatcher, '/damage');
   await expect(page.getByRole('row', { name: 'Bent boom' }).getByAltText('Photo 1')).toBeVisible();
   await expectNoAccessibilityViolations(page);

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { createCall } from '../../dev/testing/testShop';
 import type { ServiceCall } from '../../src/api/schema';
-import { addPart, test as baseTest, getSection, startTimer, uploadPhoto } from '../support/jobs';
+import {
+  addPart,
+  test as baseTest,
+  getSection,
+  startTimer,
+  uploadScreenshot,
+} from '../support/jobs';
 import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
 
 const test = baseTest.extend<{ call: ServiceCall; openCallPage(): Promise<void> }>({
@@ -219,8 +225,8 @@ test('the photo viewer moves between photos with the arrow keys', async ({
   call,
   openCallPage,
 }) => {
-  await uploadPhoto(page, shop, call);
-  await uploadPhoto(page, shop, call);
+  await uploadScreenshot(page, shop, call);
+  await uploadScreenshot(page, shop, call);
   await openCallPage();
 
   await page.getByRole('button', { name: 'Open photo 1' }).click();

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
-import { createFailedPmJob, getSection, test, uploadPhoto } from '../support/jobs';
+import { createFailedPmJob, getSection, test, uploadScreenshot } from '../support/jobs';
 import { expectNoAccessibilityViolations, signInToOffice } from '../support/office';
 
 test('a checklist item shows its result, note and photo', async ({ page, shop, machine }) => {
   const pmJob = await createFailedPmJob(shop, machine);
-  await uploadPhoto(page, shop, pmJob, { checklistItemId: pmJob.checklist[0].id });
+  await uploadScreenshot(page, shop, pmJob, { checklistItemId: pmJob.checklist[0].id });
 
   await signInToOffice(page, shop.dispatcher, `/jobs/${pmJob.id}`);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, type Page } from '@playwright/test';
+import { uploadPhoto } from '../../dev/api/uploadPhoto';
 import { createMachine, createTestShop, type TestShop } from '../../dev/testing/testShop';
 import type { Machine } from '../../src/api/schema';
 import type { Job } from '../../src/domain/jobs';
@@ -33,23 +34,17 @@ export function addPart(shop: TestShop, job: Job, name: string) {
 }
 
 /** Uploads a screenshot of `page` as the technician's photo. */
-export async function uploadPhoto(
+export async function uploadScreenshot(
   page: Page,
   shop: TestShop,
   job: Job,
   fields: Record<string, string> = {},
 ) {
-  const content = new Uint8Array(await page.screenshot({ type: 'jpeg' }));
-  await shop.technician.client.post(
-    '/photos',
-    buildForm({
-      id: randomUUID(),
-      jobId: job.id,
-      jobType: job.type,
-      ...fields,
-      file: new Blob([content], { type: 'image/jpeg' }),
-    }),
-  );
+  await uploadPhoto(shop.technician, await page.screenshot({ type: 'jpeg' }), {
+    jobId: job.id,
+    jobType: job.type,
+    ...fields,
+  });
 }
 
 /** Creates a PM job whose first item has failed and whose second is unanswered. */
@@ -78,10 +73,4 @@ export async function createFailedPmJob(shop: TestShop, machine: Machine) {
     note: 'Chafed at the frame clamp',
   });
   return pmJobs[0];
-}
-
-function buildForm(fields: Record<string, string | Blob>) {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-  return form;
 }
