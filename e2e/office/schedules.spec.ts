@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import type { ApiUser } from '../../dev/api/apiUser';
 import { createMachine, createTestShop, type TestShop } from '../../dev/testing/testShop';
 import type { Machine, SyncPage } from '../../src/api/schema';
 import { createSchedule, createTemplate, recordReading } from '../support/equipment';
@@ -22,8 +23,8 @@ async function assignService(page: Page) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-async function pullTechnicianPmJobs() {
-  return (await shop.technician.client.get<SyncPage>('/sync')).data.changes.pmJobs;
+async function pullPmJobs(user: ApiUser) {
+  return (await user.client.get<SyncPage>('/sync')).data.changes.pmJobs;
 }
 
 test('a new schedule can include a smaller service', async ({ page }) => {
@@ -32,7 +33,8 @@ test('a new schedule can include a smaller service', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Add schedule' }).click();
   await chooseOption(page.getByRole('combobox', { name: 'PM template' }), '500-hour service');
-  await chooseOption(page.getByRole('combobox', { name: 'Includes' }), '250-hour service');
+  await page.getByRole('combobox', { name: 'Includes' }).press('ArrowDown');
+  await page.getByRole('listbox', { name: 'Includes' }).getByText('250-hour service').click();
   await page.getByLabel('Interval in hours').fill('500');
   await page.getByLabel('Hours when last done').fill('500');
   await expectNoAccessibilityViolations(page);
@@ -81,7 +83,7 @@ test('a service started early goes to the schedule’s technician', async ({ pag
   await page.getByRole('button', { name: 'Start now' }).click();
 
   await expect(page.getByRole('link', { name: 'Not started' })).toBeVisible();
-  expect(await pullTechnicianPmJobs()).toMatchObject([{ dueReason: 'manual' }]);
+  expect(await pullPmJobs(shop.technician)).toMatchObject([{ dueReason: 'manual' }]);
 });
 
 test('assigning a due service assigns its open job', async ({ page }) => {
@@ -90,11 +92,12 @@ test('assigning a due service assigns its open job', async ({ page }) => {
 
   await assignService(page);
 
-  expect(await pullTechnicianPmJobs()).toMatchObject([{ dueReason: 'hours' }]);
+  expect(await pullPmJobs(shop.technician)).toMatchObject([{ dueReason: 'hours' }]);
 });
 
 test('a cancelled job shows its service as postponed', async ({ page }) => {
-  const { pmJobs } = await recordReading(shop, machine, 760);
+  await recordReading(shop, machine, 760);
+  const pmJobs = await pullPmJobs(shop.dispatcher);
   await shop.dispatcher.applyOperation('cancelJob', { jobId: pmJobs[0].id, reason: 'On rent' });
 
   await signInToOffice(page, shop.dispatcher, '/planning');

@@ -19,7 +19,7 @@ import { RangeChip } from './components/RangeChip';
 import { RepeatMachinesCard } from './components/RepeatMachinesCard';
 import { ReportCaption } from './components/ReportCaption';
 import { ReportFigures } from './components/ReportFigures';
-import { getPresetRange, type DateRange, type RangePreset } from './dateRanges';
+import { getPresetRange, type DateRange, type RangePreset } from '../../domain/dateRanges';
 
 export function ReportsScreen(): ReactElement {
   const navigation = useNavigation();

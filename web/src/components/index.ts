@@ -1,5 +1,6 @@
 export { ConfirmationDialog } from './form/ConfirmationDialog';
 export { DateInput } from './form/DateInput';
+export { DateRangeInputs } from './form/DateRangeInputs';
 export { DateTimeInput } from './form/DateTimeInput';
 export { DecimalInput } from './form/DecimalInput';
 export { Form } from './form/Form';
@@ -16,6 +17,7 @@ export { ExportButton } from './table/ExportButton';
 export type { Filter } from './table/FilterControl';
 export { LocalTable } from './table/LocalTable';
 export { SearchInput } from './table/SearchInput';
+export { TableGrid } from './table/TableGrid';
 export { AuthenticatedImage } from './ui/AuthenticatedImage';
 export { Dialog } from './ui/Dialog';
 export { DownloadButton } from './ui/DownloadButton';

@@ -1,5 +1,6 @@
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
+export { useDateParam } from './useDateParam';
 export { useNewId } from './useNewId';
 export { useOperation } from './useOperation';
 export { useCompany, useCurrentUser, useFormatters, useSession } from './useSession';

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { DateField } from '../../../components/dates/DateField';
 import { BottomSheet, Button, useCurrentModal } from '../../../components/ui';
-import { createDateRange, type DateRange } from '../dateRanges';
+import { createDateRange, type DateRange } from '../../../domain/dateRanges';
 
 interface Props {
   initialRange: DateRange;

@@ -4,7 +4,7 @@ import type { TechnicianLoad } from '../../../api/schema';
 import { AppText, Card, ProgressBar, WrapRow } from '../../../components/ui';
 import { theme } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
-import { countOpenJobs } from '../figures';
+import { countOpenJobs } from '../../../domain/reportFigures';
 
 interface Props {
   loads: TechnicianLoad[];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FilterChip, useOpenModal, type Option } from '../../../components/ui';
-import { RANGE_PRESET_LABELS, type DateRange, type RangePreset } from '../dateRanges';
+import { RANGE_PRESET_LABELS, type DateRange, type RangePreset } from '../../../domain/dateRanges';
 import { CustomRangeSheet } from './CustomRangeSheet';
 
 type RangeChoice = RangePreset | 'custom';

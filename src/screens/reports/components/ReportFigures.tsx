@@ -4,7 +4,7 @@ import type { SummaryReport } from '../../../api/schema';
 import { formatDecimal } from '../../../domain/numbers';
 import { theme } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
-import { countOpenJobs, formatCompletionRate, formatTurnaround } from '../figures';
+import { countOpenJobs, formatRate, formatTurnaround } from '../../../domain/reportFigures';
 import { FigureCard } from './FigureCard';
 
 interface Props {
@@ -19,7 +19,7 @@ export function ReportFigures({ report }: Props): ReactElement {
     <View style={styles.grid}>
       <FigureCard
         label="Completion rate"
-        value={formatCompletionRate(report.completionRate)}
+        value={formatRate(report.completionRate)}
         caption={`${completedCount} of ${formatCount(completedCount + openCount, 'call')}`}
       />
       <FigureCard

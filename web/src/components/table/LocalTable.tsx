@@ -15,7 +15,7 @@ interface Props<Row> {
   emptyMessage?: string;
   actions?: ReactNode;
   footer?: ReactNode;
-  getRowPath?(row: Row): string;
+  getRowPath?(row: Row): string | undefined;
 }
 
 /** A titled card for rows that are already in memory, such as the parts of a job. */

@@ -57,7 +57,7 @@
   white-space: nowrap;
 }
 
-.table :is([data-format='money'], [data-format='number'], [data-format='actions']) {
+.table [data-format]:not([data-format^='date']) {
   text-align: right;
 }
 

@@ -14,7 +14,7 @@ interface Props<Row> {
   isStale?: boolean;
   sortState?: SortState;
   selection?: RowSelection<Row>;
-  getRowPath?(row: Row): string;
+  getRowPath?(row: Row): string | undefined;
   onSort?(sortState: SortState): void;
 }
 

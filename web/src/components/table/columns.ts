@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { SortOrder } from '../../../../src/api/schema';
-import { formatDecimal } from '../../../../src/domain/numbers';
+import { formatDecimal, formatHours } from '../../../../src/domain/numbers';
 import { EMPTY_VALUE, type Formatters } from '../../utils/formatters';
 
 export type CellValue = string | number | null | undefined;
 
 /** `money` takes cents; `date` takes a date or an instant. */
-export type CellFormat = 'money' | 'number' | 'date' | 'dateTime';
+export type CellFormat = 'money' | 'number' | 'hours' | 'percent' | 'date' | 'dateTime';
 
 export interface Column<Row> {
   header: string;
@@ -40,6 +40,10 @@ export function formatCell(
       return formatters.formatMoney(Number(value));
     case 'number':
       return formatDecimal(Number(value));
+    case 'hours':
+      return formatHours(Number(value));
+    case 'percent':
+      return `${formatDecimal(Number(value))}%`;
     case 'date':
       return formatters.formatDate(String(value));
     case 'dateTime':

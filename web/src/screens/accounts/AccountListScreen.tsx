@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Account } from '../../../../src/api/schema';
 import { ROLE_LABELS } from '../../../../src/domain/labels';
 import { DataTable, Page, type Column, type Filter } from '../../components';
+import { buildOptions } from '../../utils/options';
 import { AccountDialogs } from './components/AccountDialogs';
 import { AccountMenu } from './components/AccountMenu';
 import { IDENTITY_COLUMNS } from './identityColumns';
@@ -15,7 +16,7 @@ const FILTERS: Filter[] = [
   {
     param: 'role',
     label: 'Role',
-    options: Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label })),
+    options: buildOptions(ROLE_LABELS),
   },
   {
     param: 'active',

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import type { CustomerAging } from '../../../../src/api/schema';
 import { DateInput, LocalTable, Page, QueryView, type Column } from '../../components';
-import { useApiQuery, useCompany } from '../../hooks';
+import { useApiQuery, useCompany, useDateParam } from '../../hooks';
 import { AGING_BUCKETS } from './agingBuckets';
 import { AgingSummary } from './components/AgingSummary';
-import { useDateParam } from './useDateParam';
 
 const COLUMNS: Column<CustomerAging>[] = [
   { header: 'Customer', getValue: customer => customer.customerName },

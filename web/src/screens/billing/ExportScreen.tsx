@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { Page } from '../../components';
-import { useCompany, useFormatters } from '../../hooks';
+import { DateRangeInputs, Page } from '../../components';
+import { useCompany, useDateParam, useFormatters } from '../../hooks';
 import { ExportSection } from './components/ExportSection';
-import { PeriodInputs } from './components/PeriodInputs';
 import {
   CREDIT_NOTE_EXPORT_COLUMNS,
   LINE_EXPORT_COLUMNS,
   PAYMENT_EXPORT_COLUMNS,
 } from './exportColumns';
-import { useDateParam } from './useDateParam';
 
 export function ExportScreen(): ReactNode {
   const { companyDate } = useCompany();
@@ -23,7 +21,7 @@ export function ExportScreen(): ReactNode {
       subtitle="Anything voided is reversed on the day of the void, so the totals of a past period never change."
       parent={{ label: 'Receivables', path: '/receivables' }}
     >
-      <PeriodInputs from={from} to={to} />
+      <DateRangeInputs from={from} to={to} />
       {from.date <= to.date && (
         <>
           <ExportSection

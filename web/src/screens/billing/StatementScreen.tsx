@@ -1,15 +1,20 @@
 import { format, parseISO, subMonths } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
-import { DownloadButton, Page, QueryView, RecordLink, Section } from '../../components';
-import { useApiQuery, useCompany } from '../../hooks';
+import {
+  DateRangeInputs,
+  DownloadButton,
+  Page,
+  QueryView,
+  RecordLink,
+  Section,
+} from '../../components';
+import { useApiQuery, useCompany, useDateParam } from '../../hooks';
 import { AgingSummary } from './components/AgingSummary';
 import { AmountSummary } from './components/AmountSummary';
 import { DialogButton } from './components/DialogButton';
 import { LedgerTable } from './components/LedgerTable';
 import { PaymentDialog } from './components/PaymentDialog';
-import { PeriodInputs } from './components/PeriodInputs';
-import { useDateParam } from './useDateParam';
 
 const DEFAULT_MONTH_COUNT = 3;
 
@@ -49,7 +54,7 @@ export function StatementScreen(): ReactNode {
         </>
       }
     >
-      <PeriodInputs from={from} to={to} />
+      <DateRangeInputs from={from} to={to} />
       {isPeriodValid && (
         <QueryView query={statementQuery}>
           {statement => (

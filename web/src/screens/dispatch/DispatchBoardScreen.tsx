@@ -3,9 +3,10 @@ import { useInterval } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { Page, QueryView, SearchInput } from '../../components';
 import { useApiQuery, useUrlParams } from '../../hooks';
+import { buildOptions } from '../../utils/options';
 import { Board } from './components/board/Board';
 import { NewCallButton } from './components/NewCallButton';
-import { buildOptions, JOB_TYPE_LABELS } from './jobLabels';
+import { JOB_TYPE_LABELS } from './jobLabels';
 
 const COLUMNS_PER_PAGE = 20;
 const CLOCK_INTERVAL_MS = 60_000;

@@ -1,4 +1,3 @@
-import type { ComboboxItem } from '@mantine/core';
 import type { JobSummary, JobType, ReviewKind } from '../../../../src/api/schema';
 
 export const JOB_TYPE_LABELS: Record<JobType, string> = { call: 'Calls', pm: 'PM jobs' };
@@ -19,8 +18,4 @@ export const REVIEW_KIND_LABELS: Record<ReviewKind, string> = {
 
 export function formatJobTitle(job: JobSummary): string {
   return job.type === 'call' ? `Call ${job.number}` : job.title;
-}
-
-export function buildOptions(labels: Record<string, string>): ComboboxItem[] {
-  return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }

@@ -14,7 +14,7 @@ import {
   type Filter,
 } from '../../components';
 import { useUrlParams } from '../../hooks';
-import { buildOptions } from '../dispatch/jobLabels';
+import { buildOptions } from '../../utils/options';
 import { MachineDialog } from './components/MachineDialog';
 import { SelectionActions } from './components/SelectionActions';
 

@@ -2,7 +2,7 @@ import { FileText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { InvoiceStatusFilter, InvoiceSummary } from '../../../../../src/api/schema';
 import { DataTable, type Column, type Filter } from '../../../components';
-import { buildOptions } from '../../dispatch/jobLabels';
+import { buildOptions } from '../../../utils/options';
 import { INVOICE_STATUS_LABELS } from '../labels';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 

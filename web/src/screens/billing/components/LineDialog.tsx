@@ -5,7 +5,7 @@ import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { CompanySettings, InvoiceLine, InvoiceLineKind } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog, MoneyInput } from '../../../components';
 import { useCompany, useNewId, useOperation } from '../../../hooks';
-import { buildOptions } from '../../dispatch/jobLabels';
+import { buildOptions } from '../../../utils/options';
 import { LINE_KIND_LABELS } from '../labels';
 
 const LIMITS = fieldLimits.SaveInvoiceLinePayload;

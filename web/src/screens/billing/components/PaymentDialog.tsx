@@ -5,7 +5,7 @@ import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { InvoiceSummary } from '../../../../../src/api/schema';
 import { CustomerPicker, DateInput, FormDialog, MoneyInput } from '../../../components';
 import { useCompany, useNewId, useOperation } from '../../../hooks';
-import { buildOptions } from '../../dispatch/jobLabels';
+import { buildOptions } from '../../../utils/options';
 import { PAYMENT_METHOD_LABELS } from '../labels';
 import { buildAllocations, type PaymentValues } from '../paymentValues';
 import { AllocationFields } from './AllocationFields';

@@ -13,7 +13,8 @@ import {
   type Filter,
 } from '../../../components';
 import { EMPTY_VALUE } from '../../../utils/formatters';
-import { buildOptions, formatJobTitle, JOB_TYPE_LABELS } from '../jobLabels';
+import { buildOptions } from '../../../utils/options';
+import { formatJobTitle, JOB_TYPE_LABELS } from '../jobLabels';
 import { UserText } from './UserText';
 
 const STATUS_FILTER: Filter = {

@@ -2,6 +2,7 @@ import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { InventoryPartDetail } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog } from '../../../components';
+import { describeErrorCode } from '../../../errors/describeError';
 import { useOperation } from '../../../hooks';
 import { getTruckUserId, SHOP_LOCATION } from '../locations';
 import { LocationSelect } from './LocationSelect';
@@ -20,6 +21,10 @@ export function TransferDialog({ part, levels, onClose }: Props): ReactNode {
   const transferStock = useOperation('transferStock');
   const form = useForm<TransferValues>({
     initialValues: { source: SHOP_LOCATION, destination: null, quantity: null },
+    validate: {
+      destination: (destination, { source }) =>
+        destination === source ? describeErrorCode('same_location') : null,
+    },
   });
 
   async function submitTransfer({ source, destination, quantity }: TransferValues): Promise<void> {

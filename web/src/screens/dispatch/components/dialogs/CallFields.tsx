@@ -3,8 +3,8 @@ import type { UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { PRIORITY_LABELS } from '../../../../../../src/domain/labels';
 import { DateTimeInput } from '../../../../components';
+import { buildOptions } from '../../../../utils/options';
 import type { CallValues } from '../../callValues';
-import { buildOptions } from '../../jobLabels';
 import { CustomerNameInput } from './CustomerNameInput';
 import { SitePicker } from './SitePicker';
 

@@ -1,14 +1,14 @@
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { DateInput } from '../../../components';
-import type { DateParam } from '../useDateParam';
+import type { DateParam } from '../../hooks/useDateParam';
+import { DateInput } from './DateInput';
 
 interface Props {
   from: DateParam;
   to: DateParam;
 }
 
-export function PeriodInputs({ from, to }: Props): ReactNode {
+export function DateRangeInputs({ from, to }: Props): ReactNode {
   return (
     <Group gap="xs" align="flex-start">
       <DateInput label="From" w={170} {...from.inputProps} />

@@ -1,12 +1,12 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import type { TechnicianLoad } from '../../api/schema';
-import { formatMinutes } from '../../domain/formatMinutes';
-import { formatDays, formatHours } from '../../domain/numbers';
+import type { TechnicianLoad } from '../api/schema';
+import { formatMinutes } from './formatMinutes';
+import { formatDays, formatHours } from './numbers';
 
 const NO_VALUE = '–';
 
 /** Keeps one decimal, so that a few open calls among hundreds do not read as 100%. */
-export function formatCompletionRate(rate: number | null): string {
+export function formatRate(rate: number | null): string {
   return rate === null ? NO_VALUE : `${roundToTenth(rate * 100)}%`;
 }
 

@@ -1,6 +1,7 @@
+import { useDidUpdate } from '@mantine/hooks';
 import { isValid, parseISO } from 'date-fns';
 import { useState } from 'react';
-import { useUrlParams } from '../../hooks';
+import { useUrlParams } from './useUrlParams';
 
 const DATE_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/;
 
@@ -16,6 +17,8 @@ export function useDateParam(name: string, defaultDate: string): DateParam {
   const param = getParam(name);
   const date = isCompleteDate(param) ? param : defaultDate;
   const [typedDate, setTypedDate] = useState<string | null>(date);
+  // A link or the Back button can also change the date.
+  useDidUpdate(() => setTypedDate(date), [date]);
 
   function changeDate(value: string | null): void {
     setTypedDate(value);

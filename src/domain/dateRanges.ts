@@ -18,6 +18,7 @@ export const RANGE_PRESET_LABELS = {
   last7Days: 'Last 7 days',
   last30Days: 'Last 30 days',
   last90Days: 'Last 90 days',
+  last12Months: 'Last 12 months',
   thisMonth: 'This month',
   lastMonth: 'Last month',
   thisYear: 'This year',
@@ -34,6 +35,8 @@ export function getPresetRange(preset: RangePreset, companyDate: string): DateRa
       return createDateRange(subDays(today, 29), today);
     case 'last90Days':
       return createDateRange(subDays(today, 89), today);
+    case 'last12Months':
+      return createDateRange(startOfMonth(subMonths(today, 11)), today);
     case 'thisMonth':
       return createDateRange(startOfMonth(today), today);
     case 'lastMonth':
