@@ -3,6 +3,10 @@ CREATE FUNCTION calculate_line_cents(kind text, quantity numeric, unit_price_cen
     LANGUAGE sql IMMUTABLE
     RETURN round(quantity * unit_price_cents / CASE kind WHEN 'labor' THEN 60 ELSE 1 END);
 
+CREATE FUNCTION build_invoice_search_text(number integer, customer_name text, reference text, job_title text, machine_title text)
+    RETURNS text LANGUAGE sql IMMUTABLE
+    RETURN lower(coalesce(number::text, '') || ' ' || customer_name || ' ' || reference || ' ' || job_title || ' ' || machine_title);
+
 CREATE TABLE invoices (
     company_id         uuid NOT NULL,
     id                 uuid NOT NULL,
@@ -30,6 +34,9 @@ CREATE TABLE invoices (
     tax_cents          bigint,
     total_cents        bigint,
     damage_photos      jsonb,
+    search_text        text GENERATED ALWAYS AS (
+        build_invoice_search_text(number, customer_name, customer_reference, job_title, machine_title)
+    ) STORED,
 
     -- The sum of the invoice's receivable_entries, stored so that lists can filter and sort by it.
     balance_cents      bigint NOT NULL DEFAULT 0 CHECK (balance_cents >= 0),
@@ -44,6 +51,12 @@ CREATE TABLE invoices (
 CREATE UNIQUE INDEX invoices_job_draft_key ON invoices (company_id, job_id) WHERE status = 'draft';
 CREATE INDEX ON invoices (company_id, job_id);
 CREATE INDEX ON invoices (company_id, customer_id);
+CREATE INDEX ON invoices (company_id, status);
+CREATE INDEX ON invoices (company_id, lower(customer_name), number);
+CREATE INDEX ON invoices (company_id, due_date);
+CREATE INDEX ON invoices (company_id, total_cents, number);
+CREATE INDEX ON invoices (company_id, balance_cents, number) INCLUDE (status);
+CREATE INDEX ON invoices USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 CREATE VIEW invoiced_jobs AS
     SELECT DISTINCT company_id, job_id FROM invoices WHERE status = 'issued';
@@ -166,13 +179,15 @@ CREATE TABLE job_settlements (
 CREATE INDEX ON job_settlements (company_id, job_id);
 CREATE INDEX ON job_settlements (company_id, invoice_id) WHERE invoice_id IS NOT NULL;
 
--- An issued invoice as it was frozen, and a draft as it would be issued now.
-CREATE VIEW invoice_details AS
+-- An issued invoice as it was frozen, and a draft as it would be issued now. is_included replaces a WHERE
+-- clause in the first branch, which would keep PostgreSQL from reading the union in index order.
+CREATE VIEW invoice_details AS SELECT * FROM (
     SELECT company_id, id, job_id, customer_id, status, job_title, machine_title, customer_reference, note, created_at,
         number, issue_date, due_date, balance_cents, void_date, void_reason,
         company_name, company_address, customer_name, customer_address, time_zone, currency, tax_rate_percent,
-        due_date - issue_date AS payment_terms_days, subtotal_cents, tax_cents, total_cents, damage_photos
-    FROM invoices WHERE status <> 'draft'
+        due_date - issue_date AS payment_terms_days, subtotal_cents, tax_cents, total_cents, damage_photos, search_text,
+        status <> 'draft' AS is_included
+    FROM invoices
     UNION ALL
     SELECT draft.company_id, draft.id, job_id, customer_id, status, job_title, machine_title, customer_reference,
         draft.note, draft.created_at, number, issue_date, due_date, balance_cents, void_date, void_reason,
@@ -188,7 +203,8 @@ CREATE VIEW invoice_details AS
                 AND EXISTS (
                     SELECT FROM job_settlements
                     WHERE company_id = draft.company_id AND invoice_id = draft.id AND damage_decision <> 'waived')
-            ORDER BY photo.taken_at, photo.id))
+            ORDER BY photo.taken_at, photo.id)),
+        build_invoice_search_text(number, customer.name, customer_reference, job_title, machine_title), true
     FROM invoices AS draft
     JOIN companies AS company ON company.id = draft.company_id
     JOIN customers AS customer ON (customer.company_id, customer.id) = (draft.company_id, draft.customer_id),
@@ -198,7 +214,8 @@ CREATE VIEW invoice_details AS
             round(coalesce(sum(amount_cents) FILTER (WHERE is_taxable), 0) * tax_rate.percent * 0.01)::bigint AS tax_cents
         FROM invoice_lines WHERE company_id = draft.company_id AND invoice_id = draft.id
     ) AS totals
-    WHERE status = 'draft';
+    WHERE status = 'draft'
+) AS invoice WHERE is_included;
 
 CREATE VIEW unbilled_labor AS
     SELECT entry.company_id, entry.job_id, entry.id, entry.user_id, entry.start_at,

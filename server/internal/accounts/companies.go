@@ -28,7 +28,7 @@ func CreateCompany(ctx context.Context, db *database.DB, name, timeZone string, 
 
 	var user openapi.User
 	err := pgx.BeginFunc(ctx, db, func(pgxTx pgx.Tx) error {
-		tx := &database.CompanyTx{Tx: pgxTx, Actor: database.Actor{CompanyID: uuid.New()}, Now: db.Now()}
+		tx := &database.CompanyTx{Querier: pgxTx, Actor: database.Actor{CompanyID: uuid.New()}, Now: db.Now()}
 		err := tx.QueryRow(ctx, `INSERT INTO companies (id, name, time_zone) VALUES ($1, $2, $3) RETURNING revision`,
 			tx.CompanyID, strings.TrimSpace(name), timeZone).Scan(&tx.Revision)
 		if err != nil {

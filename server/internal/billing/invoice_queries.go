@@ -43,7 +43,7 @@ func ListInvoices(ctx context.Context, ledger Ledger, params openapi.ListInvoice
 	items, totalCount, err := database.QueryPage[openapi.InvoiceSummary](ctx, ledger, database.PageQuery{
 		SQL: selectInvoiceSummaries + invoiceStatusConditions[openapi.GetValue(params.Status)] + `
 			AND ($3::uuid IS NULL OR customer_id = $3)
-			AND ($4::text IS NULL OR concat_ws(' ', number, customer_name, customer_reference, job_title, machine_title) ILIKE $4)`,
+			AND ($4::text IS NULL OR search_text LIKE lower($4))`,
 		Args:        []any{ledger.companyID, ledger.today, params.CustomerID, database.BuildSearchPattern(params.Search)},
 		SortColumns: invoiceSortColumns[openapi.GetValueOr(params.Sort, openapi.InvoiceSortNumber)],
 		Order:       params.Order,

@@ -31,7 +31,9 @@ const selectPayments = `
 func ListPayments(ctx context.Context, ledger Ledger, params openapi.ListPaymentsParams) (openapi.PaymentPage, error) {
 	items, totalCount, err := database.QueryPage[openapi.Payment](ctx, ledger, database.PageQuery{
 		SQL: selectPayments + `
-			AND ($2::uuid IS NULL OR customer_id = $2) AND ($3::text IS NULL OR customer.name ILIKE $3 OR reference ILIKE $3)`,
+			AND ($2::uuid IS NULL OR customer_id = $2)
+			AND ($3::text IS NULL OR reference ILIKE $3
+				OR customer_id IN (SELECT id FROM customers WHERE company_id = $1 AND name ILIKE $3))`,
 		Args:        []any{ledger.companyID, params.CustomerID, database.BuildSearchPattern(params.Search)},
 		SortColumns: []string{"revision"},
 		Order:       params.Order,

@@ -1,8 +1,6 @@
 package database
 
 import (
-	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -43,16 +41,12 @@ func (tx *CompanyTx) SignalUser(kind SignalKind, userID uuid.UUID) {
 	}
 }
 
-func (tx *CompanyTx) publishCommitEvent(ctx context.Context) error {
+func (tx *CompanyTx) queueCommitEvent() {
 	chunks := [][]Signal{nil}
 	if len(tx.signals) > 0 {
 		chunks = slices.Collect(slices.Chunk(tx.signals, maxSignalsPerEvent))
 	}
 	for _, signals := range chunks {
-		event := CommitEvent{CompanyID: tx.CompanyID, Signals: signals}
-		if _, err := tx.Exec(ctx, `SELECT pg_notify($1, $2::json::text)`, CommitChannel, event); err != nil {
-			return fmt.Errorf("publish commit event: %w", err)
-		}
+		tx.QueueBeforeCommit(`SELECT pg_notify($1, $2::json::text)`, CommitChannel, CommitEvent{CompanyID: tx.CompanyID, Signals: signals})
 	}
-	return nil
 }

@@ -32,11 +32,6 @@ func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]R
 	// Planning with the argument values removes unused filters such as ($2 IS NULL OR status = $2).
 	args := append([]any{pgx.QueryExecModeCacheDescribe}, query.Args...)
 
-	var totalCount int
-	if err := q.QueryRow(ctx, `SELECT count(*) FROM (`+query.SQL+`) AS list`, args...).Scan(&totalCount); err != nil {
-		return nil, 0, fmt.Errorf("count list rows: %w", err)
-	}
-
 	direction := " ASC"
 	if openapi.GetValue(query.Order) == openapi.SortOrderDesc {
 		direction = " DESC"
@@ -49,7 +44,16 @@ func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]R
 		sql = `WITH page AS (` + sql + `) ` + query.DetailSQL + orderClause
 	}
 	records, err := QueryRecords[Record](ctx, q, sql, args...)
-	return records, totalCount, err
+	isLastPage := len(records) < pageSize && (len(records) > 0 || offset == 0)
+	if err != nil || isLastPage {
+		return records, offset + len(records), err
+	}
+
+	var totalCount int
+	if err := q.QueryRow(ctx, `SELECT count(*) FROM (`+query.SQL+`) AS list`, args...).Scan(&totalCount); err != nil {
+		return nil, 0, fmt.Errorf("count list rows: %w", err)
+	}
+	return records, totalCount, nil
 }
 
 // BuildSearchPattern returns an ILIKE pattern that matches search literally, or nil for a blank search.

@@ -8,12 +8,16 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 // MaxRecordsPerTx is the most synced records that one transaction may write.
 const MaxRecordsPerTx = 1000
 
-const rollbackTimeout = 5 * time.Second
+const (
+	rollbackTimeout = 5 * time.Second
+	txStatusIdle    = 'I'
+)
 
 // Collection is the table name of a kind of synced record.
 type Collection string
@@ -35,7 +39,7 @@ type RecordIDs map[Collection][]uuid.UUID
 
 // CompanyTx is a transaction that holds its company's revision lock.
 type CompanyTx struct {
-	pgx.Tx
+	Querier
 	Actor
 	// Revision is the version of every synced record that this transaction changes.
 	Revision int64
@@ -46,7 +50,8 @@ type CompanyTx struct {
 	// AffectedIDs holds the records passed to MarkAffected.
 	AffectedIDs RecordIDs
 
-	signals []Signal
+	signals     []Signal
+	commitBatch pgx.Batch
 }
 
 // Origin is the device context of a write. Outside the outbox only PerformedAt is set.
@@ -69,19 +74,32 @@ func (tx *CompanyTx) MarkAffected(collection Collection, ids ...uuid.UUID) {
 	}
 }
 
+// QueueBeforeCommit defers a statement to the round trip that commits, which shortens the time that the
+// lock is held. No query of the transaction sees its effect.
+func (tx *CompanyTx) QueueBeforeCommit(sql string, args ...any) {
+	tx.commitBatch.Queue(sql, args...)
+}
+
 // RunCompanyTx increments the company's revision, calls write, and commits unless write fails.
 // The row lock serializes the company's writes, so write must do no network I/O, hashing or image work.
 func RunCompanyTx(ctx context.Context, db *DB, actor Actor, write func(tx *CompanyTx) error) error {
-	pgxTx, err := db.Begin(ctx)
-	if err != nil {
-		return fmt.Errorf("begin transaction: %w", err)
+	writerLimit := db.getWriterLimit(actor.CompanyID)
+	if err := writerLimit.Acquire(ctx, 1); err != nil {
+		return err
 	}
-	defer rollBackTx(ctx, pgxTx)
-
-	tx := &CompanyTx{Tx: pgxTx, Actor: actor, AffectedIDs: RecordIDs{}}
-	err = tx.QueryRow(ctx, `UPDATE companies SET revision = revision + 1 WHERE id = $1 RETURNING revision`,
-		actor.CompanyID).Scan(&tx.Revision)
+	defer writerLimit.Release(1)
+	conn, err := db.Acquire(ctx)
 	if err != nil {
+		return fmt.Errorf("acquire connection: %w", err)
+	}
+	defer releaseConnection(ctx, conn)
+
+	tx := &CompanyTx{Querier: conn, Actor: actor, AffectedIDs: RecordIDs{}}
+	var beginBatch pgx.Batch
+	beginBatch.Queue(`BEGIN`)
+	beginBatch.Queue(`UPDATE companies SET revision = revision + 1 WHERE id = $1 RETURNING revision`, actor.CompanyID).
+		QueryRow(func(row pgx.Row) error { return row.Scan(&tx.Revision) })
+	if err := conn.SendBatch(ctx, &beginBatch).Close(); err != nil {
 		return fmt.Errorf("increment revision of company %s: %w", actor.CompanyID, err)
 	}
 	tx.Now = db.Now()
@@ -90,25 +108,32 @@ func RunCompanyTx(ctx context.Context, db *DB, actor Actor, write func(tx *Compa
 	if err := write(tx); err != nil {
 		return translateConstraintError(err)
 	}
-	if err := tx.publishCommitEvent(ctx); err != nil {
-		return err
-	}
-	return tx.Commit(ctx)
+	tx.queueCommitEvent()
+	tx.commitBatch.Queue(`COMMIT`)
+	return translateConstraintError(conn.SendBatch(ctx, &tx.commitBatch).Close())
 }
 
 // RunSnapshotTx calls read in a read-only transaction whose queries all see one snapshot.
 func RunSnapshotTx(ctx context.Context, db *DB, read func(tx pgx.Tx) error) error {
-	tx, err := db.BeginTx(ctx, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly})
+	conn, err := db.Acquire(ctx)
+	if err != nil {
+		return fmt.Errorf("acquire connection: %w", err)
+	}
+	defer releaseConnection(ctx, conn)
+	tx, err := conn.BeginTx(ctx, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly})
 	if err != nil {
 		return fmt.Errorf("begin snapshot transaction: %w", err)
 	}
-	defer rollBackTx(ctx, tx)
 	return read(tx)
 }
 
-// rollBackTx ignores the cancellation of ctx, which would otherwise close the pooled connection.
-func rollBackTx(ctx context.Context, tx pgx.Tx) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), rollbackTimeout)
-	defer cancel()
-	_ = tx.Rollback(ctx)
+// releaseConnection rolls back an open transaction. It ignores the cancellation of ctx, which would
+// otherwise close the connection. The pool discards a connection whose rollback failed.
+func releaseConnection(ctx context.Context, conn *pgxpool.Conn) {
+	defer conn.Release()
+	if conn.Conn().PgConn().TxStatus() != txStatusIdle {
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), rollbackTimeout)
+		defer cancel()
+		_, _ = conn.Exec(ctx, `ROLLBACK`)
+	}
 }

@@ -19,7 +19,7 @@ const (
 // LoadMachines returns the machines with the given ids.
 func LoadMachines(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.Machine, error) {
 	return database.QueryRecords[openapi.Machine](ctx, q,
-		`SELECT `+machineColumns+` FROM machines WHERE company_id = $1 AND id = ANY($2)`, actor.CompanyID, ids)
+		`SELECT `+machineColumns+` FROM machines WHERE company_id = $1 AND id = `+database.AnyIDSQL, actor.CompanyID, ids)
 }
 
 // LoadLatestReadings returns the 3 newest unvoided readings of each machine.

@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -22,12 +23,19 @@ var jobSortColumns = map[openapi.JobSort][]string{
 	openapi.JobSortClosedAt:     {"coalesce(closed_at, '-infinity')", "job_id"},
 }
 
+var closedStatusFilters = []openapi.JobStatusFilter{openapi.JobStatusFilterCompleted, openapi.JobStatusFilterCancelled}
+
 type jobKey struct {
 	JobID uuid.UUID
 }
 
 // ListJobs returns one page of the calls and PM jobs that match every given filter.
 func ListJobs(ctx context.Context, q database.Querier, actor database.Actor, params openapi.ListJobsParams) (openapi.JobPage, error) {
+	// Open jobs are few, and jobs has an index for them, which job_list_entries omits to keep writes cheap.
+	var openCondition string
+	if params.Status != nil && !slices.Contains(closedStatusFilters, *params.Status) {
+		openCondition = ` AND job_id IN (SELECT id FROM jobs WHERE company_id = $1 AND closed_at IS NULL)`
+	}
 	matches, totalCount, err := database.QueryPage[jobKey](ctx, q, database.PageQuery{
 		SQL: `
 			SELECT job_id FROM job_list_entries
@@ -41,7 +49,7 @@ func ListJobs(ctx context.Context, q database.Querier, actor database.Actor, par
 				END)
 				AND ($5::uuid IS NULL OR assignee_id = $5)
 				AND ($6::uuid IS NULL OR customer_id = $6)
-				AND ($7::uuid IS NULL OR machine_id = $7)`,
+				AND ($7::uuid IS NULL OR machine_id = $7)` + openCondition,
 		Args: []any{
 			actor.CompanyID, database.BuildSearchPattern(params.Search), params.Type, params.Status,
 			params.AssigneeID, params.CustomerID, params.MachineID,

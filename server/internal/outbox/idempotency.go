@@ -17,13 +17,15 @@ type idempotencyRecord struct {
 	AffectedIDs database.RecordIDs
 }
 
-func findRecord(ctx context.Context, tx *database.CompanyTx, operation openapi.Operation) (idempotencyRecord, bool, error) {
+func findRecord(
+	ctx context.Context, q database.Querier, actor database.Actor, operation openapi.Operation,
+) (idempotencyRecord, bool, error) {
 	var record idempotencyRecord
 	var isSameOperation bool
-	err := tx.QueryRow(ctx, `
+	err := q.QueryRow(ctx, `
 		SELECT is_conflict, affected_ids, user_id = $3 AND op = $4 AND payload = $5
 		FROM operations WHERE company_id = $1 AND id = $2`,
-		tx.CompanyID, operation.ID, tx.UserID, operation.Op, operation.Payload,
+		actor.CompanyID, operation.ID, actor.UserID, operation.Op, operation.Payload,
 	).Scan(&record.IsConflict, &record.AffectedIDs, &isSameOperation)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
@@ -37,16 +39,12 @@ func findRecord(ctx context.Context, tx *database.CompanyTx, operation openapi.O
 	return record, true, nil
 }
 
-// insertRecord adds the record to the timeline of the first job that the handler marked as affected.
-func insertRecord(ctx context.Context, tx *database.CompanyTx, operation openapi.Operation, record idempotencyRecord) error {
-	_, err := tx.Exec(ctx, `
+// queueRecord adds the record to the timeline of the first job that the handler marked as affected.
+func queueRecord(tx *database.CompanyTx, operation openapi.Operation, record idempotencyRecord) {
+	tx.QueueBeforeCommit(`
 		INSERT INTO operations (company_id, id, user_id, op, payload, is_conflict, affected_ids,
 			performed_at, received_at, revision, job_id)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, ($7::jsonb -> 'jobs' ->> 0)::uuid)`,
 		tx.CompanyID, operation.ID, tx.UserID, operation.Op, operation.Payload, record.IsConflict, record.AffectedIDs,
 		tx.Origin.PerformedAt, tx.Now, tx.Revision)
-	if err != nil {
-		return fmt.Errorf("insert idempotency record %s: %w", operation.ID, err)
-	}
-	return nil
 }

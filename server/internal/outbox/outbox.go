@@ -3,6 +3,7 @@ package outbox
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/json"
 	"time"
@@ -40,15 +41,27 @@ func (p *Processor) ApplyOperation(ctx context.Context, actor database.Actor, op
 		return Result{}, err
 	}
 
-	var record idempotencyRecord
-	err = database.RunCompanyTx(ctx, p.db, actor, func(tx *database.CompanyTx) error {
+	record, commitErr := p.commitOperation(ctx, actor, operation, apply)
+	if commitErr != nil {
+		// A replay always fails and rolls back, at the latest on the primary key of its idempotency record.
 		var isReplay bool
-		if record, isReplay, err = findRecord(ctx, tx, operation); err != nil || isReplay {
-			return err
+		if record, isReplay, err = findRecord(ctx, p.db, actor, operation); !isReplay {
+			return Result{}, cmp.Or(err, commitErr)
 		}
-		if minimumRole := p.contract.GetOperationRole(operation.Op); !actor.HasRole(minimumRole) {
-			return apperror.New(openapi.ErrorCodeForbidden, "op %s requires role %s", operation.Op, minimumRole)
-		}
+	}
+
+	changes, err := changefeed.LoadRecords(ctx, p.db, actor, record.AffectedIDs)
+	return Result{IsConflict: record.IsConflict, Changes: changes}, err
+}
+
+// commitOperation stores the operation's effect and its idempotency record in one transaction.
+func (p *Processor) commitOperation(
+	ctx context.Context, actor database.Actor, operation openapi.Operation, apply applyFunc,
+) (record idempotencyRecord, err error) {
+	if minimumRole := p.contract.GetOperationRole(operation.Op); !actor.HasRole(minimumRole) {
+		return record, apperror.New(openapi.ErrorCodeForbidden, "op %s requires role %s", operation.Op, minimumRole)
+	}
+	err = database.RunCompanyTx(ctx, p.db, actor, func(tx *database.CompanyTx) error {
 		tx.Origin = buildOrigin(operation, tx.Now)
 
 		// A conflict commits, because its handler has saved the operation's text as a note.
@@ -58,14 +71,10 @@ func (p *Processor) ApplyOperation(ctx context.Context, actor database.Actor, op
 			return err
 		}
 		record = idempotencyRecord{IsConflict: isConflict, AffectedIDs: tx.AffectedIDs}
-		return insertRecord(ctx, tx, operation, record)
+		queueRecord(tx, operation, record)
+		return nil
 	})
-	if err != nil {
-		return Result{}, err
-	}
-
-	changes, err := changefeed.LoadRecords(ctx, p.db, actor, record.AffectedIDs)
-	return Result{IsConflict: record.IsConflict, Changes: changes}, err
+	return record, err
 }
 
 func (p *Processor) decodeOperation(operation openapi.Operation) (applyFunc, error) {
