@@ -34,7 +34,7 @@ require (
 	pgregory.net/rapid v1.3.0
 )
 
-require github.com/vgarvardt/pgx-google-uuid/v5 v5.6.0 // indirect
+require github.com/vgarvardt/pgx-google-uuid/v5 v5.6.0
 
 require (
 	github.com/apapsch/go-jsonmerge/v2 v2.0.0 // indirect

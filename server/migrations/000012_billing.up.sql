@@ -112,6 +112,8 @@ CREATE TABLE payments (
 );
 CREATE INDEX ON payments (company_id, revision);
 CREATE INDEX ON payments (company_id, customer_id);
+CREATE INDEX ON payments (company_id, entry_date);
+CREATE INDEX ON payments (company_id, void_date) WHERE void_date IS NOT NULL;
 
 CREATE TABLE credit_notes (
     company_id  uuid NOT NULL,

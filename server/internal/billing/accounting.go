@@ -17,16 +17,18 @@ func ListAccountingLines(ctx context.Context, ledger Ledger, params AccountingPa
 		SELECT posting.date::text, posting.sign < 0 AS is_void, number AS invoice_number, due_date::text, customer_name,
 			customer_reference, job_title, currency, kind, description, posting.sign * quantity AS quantity, unit,
 			unit_price_cents, posting.sign * amount_cents AS amount_cents, is_taxable
-		FROM invoices AS invoice, LATERAL (VALUES (issue_date, 1), (void_date, -1)) AS posting (date, sign), LATERAL (
-			SELECT sequence_number, kind, description, unit_price_cents, amount_cents, is_taxable,
+		FROM (
+			SELECT *, issue_date AS date, 1 AS sign FROM invoices UNION ALL SELECT *, void_date, -1 FROM invoices
+		) AS posting JOIN (
+			SELECT company_id, invoice_id AS id, sequence_number, kind, description, unit_price_cents, amount_cents, is_taxable,
 				CASE kind WHEN 'labor' THEN round(quantity / 60, 6) ELSE quantity END AS quantity,
 				CASE kind WHEN 'labor' THEN 'h' ELSE unit END AS unit
-			FROM invoice_lines WHERE company_id = $1 AND invoice_id = invoice.id
+			FROM invoice_lines
 			UNION ALL
-			SELECT NULL, 'tax', 'Tax at ' || trim_scale(tax_rate_percent) || '%', NULL, tax_cents, false, NULL, ''
-			WHERE tax_cents <> 0
-		) AS line
-		WHERE company_id = $1 AND posting.date BETWEEN $2 AND $3`,
+			SELECT company_id, id, NULL, 'tax', 'Tax at ' || trim_scale(tax_rate_percent) || '%', NULL, tax_cents, false, NULL, ''
+			FROM invoices
+		) AS line USING (company_id, id)
+		WHERE company_id = $1 AND posting.date BETWEEN $2 AND $3 AND (kind <> 'tax' OR amount_cents <> 0)`,
 		"number", "is_void", "sequence_number")
 	return openapi.AccountingLinePage{Items: items, TotalCount: totalCount}, err
 }
@@ -36,15 +38,18 @@ func ListAccountingPayments(ctx context.Context, ledger Ledger, params Accountin
 	items, totalCount, err := queryAccountingPage[openapi.AccountingPayment](ctx, ledger, params, `
 		SELECT posting.date::text, posting.sign < 0 AS is_void, received_date::text, method, reference,
 			posting.sign * amount_cents AS amount_cents,
-			(SELECT name FROM customers WHERE company_id = $1 AND id = payment.customer_id) AS customer_name,
+			(SELECT name FROM customers WHERE company_id = $1 AND id = posting.customer_id) AS customer_name,
 			ARRAY(
 				SELECT invoice.number FROM receivable_entries AS entry
 				JOIN invoices AS invoice ON (invoice.company_id, invoice.id) = (entry.company_id, entry.invoice_id)
-				WHERE entry.company_id = $1 AND entry.payment_id = payment.id AND entry.kind = posting.kind
+				WHERE entry.company_id = $1 AND entry.payment_id = posting.id AND entry.kind = posting.kind
 				ORDER BY invoice.number
 			) AS invoice_numbers
-		FROM payments AS payment,
-			LATERAL (VALUES (entry_date, 1, 'payment'), (void_date, -1, 'payment_void')) AS posting (date, sign, kind)
+		FROM (
+			SELECT *, entry_date AS date, 1 AS sign, 'payment' AS kind FROM payments
+			UNION ALL
+			SELECT *, void_date, -1, 'payment_void' FROM payments
+		) AS posting
 		WHERE company_id = $1 AND posting.date BETWEEN $2 AND $3`,
 		"revision", "is_void")
 	return openapi.AccountingPaymentPage{Items: items, TotalCount: totalCount}, err

@@ -24,7 +24,7 @@ const selectPayments = `
 			GROUP BY invoice.id, invoice.number HAVING sum(entry.amount_cents) < 0 ORDER BY invoice.number
 		)) AS paid_invoices
 	FROM payments AS payment
-	JOIN customers AS customer ON (customer.company_id, customer.id) = (payment.company_id, payment.customer_id)
+	LEFT JOIN customers AS customer ON (customer.company_id, customer.id) = (payment.company_id, payment.customer_id)
 	WHERE payment.company_id = $1`
 
 // ListPayments returns one page of payments, including voided ones.

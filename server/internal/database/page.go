@@ -27,6 +27,16 @@ type PageQuery struct {
 	PageSize    *int
 }
 
+// CountedRow is embedded in a record whose SQL selects count(*) OVER () AS total_count. That is faster than
+// a second query when every row must be computed to sort them.
+type CountedRow struct {
+	TotalCount int
+}
+
+func (row CountedRow) getTotalCount() int {
+	return row.TotalCount
+}
+
 // QueryPage returns the requested page and the row count of all pages.
 func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]Record, int, error) {
 	// Planning with the argument values removes unused filters such as ($2 IS NULL OR status = $2).
@@ -47,6 +57,11 @@ func QueryPage[Record any](ctx context.Context, q Querier, query PageQuery) ([]R
 	isLastPage := len(records) < pageSize && (len(records) > 0 || offset == 0)
 	if err != nil || isLastPage {
 		return records, offset + len(records), err
+	}
+	if len(records) > 0 {
+		if row, isCounted := any(records[0]).(interface{ getTotalCount() int }); isCounted {
+			return records, row.getTotalCount(), nil
+		}
 	}
 
 	var totalCount int

@@ -44,11 +44,17 @@ var scheduleSortColumns = map[openapi.ScheduleSort][]string{
 func ListUpcomingServices(
 	ctx context.Context, db *database.DB, actor database.Actor, params openapi.ListUpcomingServicesParams,
 ) (openapi.SchedulePage, error) {
-	matches, totalCount, err := database.QueryPage[struct{ ID uuid.UUID }](ctx, db, database.PageQuery{
-		SQL: `SELECT schedule.id` + overviewSourceSQL + ` AND is_active AND (job.id IS NULL OR job.own_schedule_id = schedule.id)
+	type match struct {
+		database.CountedRow
+		ID uuid.UUID
+	}
+	matches, totalCount, err := database.QueryPage[match](ctx, db, database.PageQuery{
+		SQL: `SELECT schedule.id, count(*) OVER () AS total_count` + overviewSourceSQL + `
+			AND is_active AND (job.id IS NULL OR job.own_schedule_id = schedule.id)
 			AND (job.id IS NOT NULL OR ` + expectedDateSQL + ` <= ` + todaySQL + ` + @withinDays::integer
 				OR @withinDays > 0 AND coalesce(average_daily_hours, 0) = 0 AND next_due_hours - last_meter_hours <= interval_hours / 10)
-			AND (cardinality(@patterns::text[]) = 0 OR search_text || ' ' || template.name ILIKE ALL (@patterns))
+			AND (cardinality(@patterns::text[]) = 0 OR search_text || ' ' || lower(template.name) LIKE ALL (
+				ARRAY(SELECT lower(unnest(@patterns)))))
 			AND (@assigneeID::uuid IS NULL OR assignee.id = @assigneeID) AND (@isAssigned::boolean IS NULL OR (assignee.id IS NOT NULL) = @isAssigned)`,
 		Args: []any{pgx.NamedArgs{
 			"companyID": actor.CompanyID, "now": db.Now(), "withinDays": params.WithinDays,
