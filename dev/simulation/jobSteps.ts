@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PmJob, ServiceCall } from '../../src/api/schema';
-import {
-  canWorkOnJob,
-  getCompletionError,
-  isChecklistComplete,
-  type Job,
-} from '../../src/domain/jobs';
+import { isChecklistComplete } from '../../src/domain/checklists';
+import { canWorkOnJob, getCompletionError, type Job } from '../../src/domain/jobs';
 import { selectChecklistNoteText, selectFindingsText } from '../../src/redux/drafts/selectors';
 import { selectJobPhotos } from '../../src/redux/photos/selectors';
 import { selectListedJobs, selectRunningTimer } from '../../src/redux/records/jobSelectors';

@@ -4,7 +4,8 @@ import App from '../../App';
 import type { Credentials } from '../../src/api/schema';
 import { createFakeDevice } from '../standIns/fakeDevice';
 import { createFakeServices } from '../standIns/fakeServices';
-import { TestPhone, waitUntil } from './TestPhone';
+import { startPhone } from './phoneFixtures';
+import { waitUntil, type TestPhone } from './TestPhone';
 
 type AccessibleName = string | RegExp;
 
@@ -13,8 +14,6 @@ const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-const runningPhones: TestPhone[] = [];
-
 configure({ asyncUtilTimeout: 20_000 });
 
 // The sync loop updates the store whenever the server answers, which no act() scope can cover.
@@ -22,21 +21,19 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-afterEach(() => Promise.all(runningPhones.splice(0).map(phone => phone.stopPhone())));
-
 /** Signs `user` in on a new phone, waits for the first sync, and renders the app. */
 export async function renderApp(
   user: Credentials,
   device = createFakeDevice(),
 ): Promise<TestPhone> {
-  const phone = await TestPhone.startPhone(user, device);
-  runningPhones.push(phone);
+  const phone = await startPhone(user, device);
   mountApp(phone);
   return phone;
 }
 
 /** Ends the app's process, runs `whileClosed`, and starts the app again. */
 export async function restartApp(phone: TestPhone, whileClosed?: () => void): Promise<void> {
+  await phone.runtime.stopRuntime();
   screen.unmount();
   whileClosed?.();
   await phone.restartApp();
@@ -44,11 +41,8 @@ export async function restartApp(phone: TestPhone, whileClosed?: () => void): Pr
 }
 
 /** Pulled records and drafts reach storage shortly after they reach the screen. */
-export function waitUntilStored({ device: { storage } }: TestPhone, text: string): Promise<void> {
-  return waitUntil(async () => {
-    const entries = await storage.getMany(await storage.getAllKeys());
-    return Object.values(entries).some(value => value?.includes(text));
-  });
+export function waitUntilStored(phone: TestPhone, text: string): Promise<void> {
+  return waitUntil(() => phone.hasStoredText(text));
 }
 
 export async function pressControl(

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCallFixture, fetchMachineCalls } from '../../dev/testing/callFixtures';
-import { createMachine, createTestShop } from '../../dev/testing/testShop';
-import { enterText, pressButton, selectOption, takePhoto, test } from '../support/phone';
+import { createMachine, createTestShop, createUser } from '../../dev/testing/testShop';
+import { enterText, getButton, pressButton, selectOption, takePhoto, test } from '../support/phone';
 
 const FINDINGS = 'Replaced the holding valve.';
 
@@ -55,8 +55,7 @@ test('a call created and completed offline reaches the server whole', async ({ o
   await pressButton(phone, 'Start timer');
   await enterText(phone, 'Findings', FINDINGS);
   await addPart(phone, 'Holding valve');
-  await pressButton(phone, 'Photos, Add');
-  await takePhoto(phone.getByRole('button', { name: 'Take photo' }));
+  await takePhoto(getButton(phone, 'Photos, Add'));
   await expect(phone.getByRole('button', { name: 'Photo 1: Pending' })).toBeVisible();
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Complete');
@@ -75,6 +74,35 @@ test('a call created and completed offline reaches the server whole', async ({ o
         photos: [{ isDamage: false }],
       },
     ]);
+});
+
+test('a second technician finishes a call that was waiting for a part', async ({ openPhone }) => {
+  const { shop, fetchCall } = await createCallFixture();
+  const colleague = await createUser(shop.admin, 'Noor Haddad', 'technician');
+  const firstPhone = await openPhone(shop.technician);
+  await pressButton(firstPhone, /^Call 1/);
+  await pressButton(firstPhone, 'Start timer');
+  await enterText(firstPhone, 'Findings', FINDINGS);
+  await pressButton(firstPhone, 'Put On Hold');
+  await enterText(firstPhone, 'Reason', 'Waiting for a valve');
+  await pressButton(firstPhone, 'Put On Hold');
+
+  const dispatcherPhone = await openPhone(shop.dispatcher);
+  await pressButton(dispatcherPhone, /^Call 1 On hold/);
+  await pressButton(dispatcherPhone, 'Reassign Call 1');
+  await selectOption(dispatcherPhone, 'Noor Haddad');
+  const secondPhone = await openPhone(colleague);
+  await pressButton(secondPhone, /^Call 1 On hold/);
+  await pressButton(secondPhone, 'Start timer');
+  await pressButton(secondPhone, 'Stop timer');
+  await expect(getButton(secondPhone, 'Start timer')).toBeVisible();
+  await pressButton(secondPhone, 'Complete');
+
+  await expect.poll(fetchCall).toMatchObject({
+    status: 'completed',
+    findings: FINDINGS,
+    laborEntries: [{ userId: shop.technician.id }, { userId: colleague.id }],
+  });
 });
 
 test('a customer signs a call', async ({ openPhone }) => {

@@ -5,7 +5,7 @@ import {
   createTestShop,
   type TestShop,
 } from '../../dev/testing/testShop';
-import { getButton, takePhoto, test } from '../support/phone';
+import { getButton, pressButton, takePhoto, test } from '../support/phone';
 
 let shop: TestShop;
 
@@ -14,27 +14,22 @@ test.beforeEach(async () => {
   await createCall(shop, await createMachine(shop));
 });
 
-async function openPhotos(phone: Page) {
-  await getButton(phone, /U-104/).click();
-  await getButton(phone, 'Photos, Add').click();
-}
-
 async function viewUploadedPhoto(phone: Page) {
-  await openPhotos(phone);
-  await takePhoto(getButton(phone, 'Take photo'));
-  await getButton(phone, 'Photo 1: Uploaded').click();
+  await pressButton(phone, /U-104/);
+  await takePhoto(getButton(phone, 'Photos, Add'));
+  await pressButton(phone, 'Photo 1: Uploaded');
 }
 
 test('a denied camera permission leads to Settings, after which capture works', async ({
   openPhone,
 }) => {
   const phone = await openPhone(shop.technician, { deniedPermissions: ['camera'] });
-  await openPhotos(phone);
+  await pressButton(phone, /U-104/);
 
-  await getButton(phone, 'Take photo').click();
+  await pressButton(phone, 'Photos, Add');
   await expect(phone.getByText('Wrenchline needs the camera')).toBeVisible();
-  await getButton(phone, 'Open Settings').click();
-  await takePhoto(getButton(phone, 'Take photo'));
+  await pressButton(phone, 'Open Settings');
+  await takePhoto(getButton(phone, 'Photos, Add'));
 
   await expect(getButton(phone, 'Photo 1: Uploaded')).toBeVisible();
 });
@@ -55,8 +50,8 @@ test('a removed photo is removed from the job on the server', async ({ openPhone
   const phone = await openPhone(shop.technician);
   await viewUploadedPhoto(phone);
 
-  await getButton(phone, 'Remove photo').click();
-  await getButton(phone, 'Remove').click();
+  await pressButton(phone, 'Remove photo');
+  await pressButton(phone, 'Remove');
 
   await expect
     .poll(async () => (await shop.dispatcher.client.get('/sync')).data.changes.calls[0].photos)

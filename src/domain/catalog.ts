@@ -1,12 +1,12 @@
 import type { CatalogPart } from '../api/schema';
+import { containsEveryWord, splitSearchWords } from './textSearch';
 
 /** Returns the active parts whose name or part number contains every word of `text`. */
 export function searchCatalog(parts: CatalogPart[], text: string): CatalogPart[] {
-  const words = text.trim().toLowerCase().split(/\s+/);
-  return parts.filter(part => {
-    const searchText = `${part.name} ${part.partNumber}`.toLowerCase();
-    return !part.isArchived && words.every(word => searchText.includes(word));
-  });
+  const words = splitSearchWords(text);
+  return parts.filter(
+    part => !part.isArchived && containsEveryWord(`${part.name} ${part.partNumber}`, words),
+  );
 }
 
 /** A barcode match takes precedence over a part number match. */

@@ -1,7 +1,8 @@
 import type { Customer, CustomerContact, CustomerSite } from '../api/schema';
+import { normalizeText } from './textSearch';
 
 export function searchCustomers(customers: Customer[], text: string): Customer[] {
-  const key = text.trim().toLowerCase();
+  const key = normalizeText(text);
   return customers.filter(
     ({ name, isArchived }) => !isArchived && name.toLowerCase().includes(key),
   );
@@ -9,7 +10,7 @@ export function searchCustomers(customers: Customer[], text: string): Customer[]
 
 /** Returns undefined unless exactly one active customer has the name. */
 export function findCustomerByName(customers: Customer[], name: string): Customer | undefined {
-  const key = name.trim().toLowerCase();
+  const key = normalizeText(name);
   const matches = searchCustomers(customers, key).filter(
     customer => customer.name.toLowerCase() === key,
   );

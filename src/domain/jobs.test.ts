@@ -1,5 +1,5 @@
-import { buildCall, buildPmJob, TECHNICIAN } from '../../dev/testing/recordBuilders';
-import { canWorkOnJob, getCompletionError, isChecklistComplete, isJobInScope } from './jobs';
+import { buildCall, TECHNICIAN } from '../../dev/testing/recordBuilders';
+import { canWorkOnJob, getCompletionError, isJobInScope } from './jobs';
 
 const TIME = Date.parse('2026-03-31T00:00:00Z');
 
@@ -30,14 +30,4 @@ test('blank findings block completion', () => {
 
 test('a running timer blocks completion', () => {
   expect(getCompletionError('Replaced valve', [{ endAt: null }])).toBe('timer_running');
-});
-
-test.each([
-  [['pass', 'fail', 'na'], true],
-  [['pass', null], false],
-  [[], false],
-])('a checklist with results %j is complete: %p', (results, expected) => {
-  const pmJob = buildPmJob({ checklist: results.map(result => ({ result })) });
-
-  expect(isChecklistComplete(pmJob)).toBe(expected);
 });

@@ -44,11 +44,6 @@ export function getCompletionError(
   return laborEntries.some(entry => entry.endAt === null) ? 'timer_running' : null;
 }
 
-/** A job started on this phone has no checklist until the server has answered. */
-export function isChecklistComplete(pmJob: PmJob): boolean {
-  return pmJob.checklist.length > 0 && pmJob.checklist.every(item => item.result !== null);
-}
-
 export function formatJobReference(job: Job): string {
   if (job.type === 'pm') {
     return job.name;

@@ -1,6 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { LaborEntry } from '../api/schema';
 import type { Job } from './jobs';
+
+/** A timer that has run this long was probably forgotten. */
+export const LONG_TIMER_HOURS = 10;
 
 export interface RunningTimer {
   job: Job;
@@ -23,4 +27,8 @@ export function findRunningTimer(jobs: Job[], userId: string): RunningTimer | nu
     }
   }
   return null;
+}
+
+export function isLongTimer({ entry }: RunningTimer, time: number): boolean {
+  return time - Date.parse(entry.startAt) >= LONG_TIMER_HOURS * millisecondsInHour;
 }

@@ -20,7 +20,7 @@ export function getMeterWarning(
   }
   const elapsedHours = Math.max(0, time - Date.parse(latestReading.takenAt)) / millisecondsInHour;
   if (addedHours > elapsedHours + ROUNDING_TOLERANCE_HOURS) {
-    return `Adds ${formatHours(addedHours)}, more than the time since last reading ${formatHours(latestReading.hours)}`;
+    return `Adds ${formatHours(addedHours)} to last reading ${formatHours(latestReading.hours)}. The machine can’t have run that long since then.`;
   }
   return null;
 }

@@ -2,11 +2,10 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Notification } from '../api/schema';
 import { formatJobTitle, type Job } from './jobs';
-import type { RunningTimer } from './labor';
+import { LONG_TIMER_HOURS, type RunningTimer } from './labor';
 
 const REMINDER_DELAY_MS = 2 * millisecondsInHour;
 const PLANNED_DAY_COUNT = 3;
-const LONG_TIMER_HOURS = 10;
 
 /** Its id equals that of the server's notification for the same event. */
 export interface PlannedNotification {

@@ -7,14 +7,14 @@ import {
   selectJob,
   selectMyWork,
   selectOpenJobs,
-  type MyWork,
   type OpenJobs,
 } from '../redux/records/jobSelectors';
 import { jobScreenClosed, jobScreenOpened } from '../redux/status/slice';
+import { queueDraftsInBackground } from '../sync/saveOperation';
 import { useAppSelector, useSession } from './context';
 import { useCompanyDate } from './time';
 
-export function useMyWork(): MyWork {
+export function useMyWork(): OpenJobs {
   const companyDate = useCompanyDate();
   return useAppSelector(state => selectMyWork(state, companyDate));
 }
@@ -38,13 +38,15 @@ export function useJob(jobId: string): Job | undefined {
 
 /** Keeps the job stored while the caller is mounted. `isRemoved` means that it has left the user's scope. */
 export function useJobDetail(jobId: string): { job: Job | undefined; isRemoved: boolean } {
-  const { store } = useSession();
+  const session = useSession();
   useEffect(() => {
-    store.dispatch(jobScreenOpened(jobId));
+    session.store.dispatch(jobScreenOpened(jobId));
     return () => {
-      store.dispatch(jobScreenClosed(jobId));
+      // A native text input that unmounts while it has the focus reports no blur.
+      queueDraftsInBackground(session);
+      session.store.dispatch(jobScreenClosed(jobId));
     };
-  }, [store, jobId]);
+  }, [session, jobId]);
 
   const job = useJob(jobId);
   const isRemoved = useAppSelector(state => state.records.removedJobIds.includes(jobId));

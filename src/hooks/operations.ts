@@ -17,7 +17,8 @@ type SaveOperation = <Name extends PhoneOperationName>(
 interface TimerActions {
   /** Stops the user's timer on any other job first. */
   startTimer(jobId: string): Promise<void>;
-  stopTimer(): Promise<void>;
+  /** `endAt` defaults to the current time. */
+  stopTimer(endAt?: string): Promise<void>;
 }
 
 interface CallCompletion {
@@ -43,7 +44,7 @@ export function useTimerActions(): TimerActions {
   return useMemo(
     () => ({
       startTimer: jobId => startTimer(session, jobId),
-      stopTimer: () => stopTimer(session),
+      stopTimer: endAt => stopTimer(session, endAt),
     }),
     [session],
   );

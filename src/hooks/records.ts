@@ -7,6 +7,7 @@ import type {
   PmTemplate,
   User,
 } from '../api/schema';
+import type { Collection } from '../domain/records';
 import {
   selectCatalogParts,
   selectCustomers,
@@ -20,6 +21,10 @@ import { useAppSelector } from './context';
 
 export function useMachine(machineId: string): Machine | undefined {
   return useAppSelector(state => selectView(state).machines[machineId]);
+}
+
+export function useMachinesById(): Collection<Machine> {
+  return useAppSelector(state => selectView(state).machines);
 }
 
 /** Returns every machine, including retired ones, by unit number. */

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import type { OperationContent, PhoneOperation } from '../domain/applyOperation';
 import type { RunningTimer } from '../domain/labor';
 import { getSubjectId } from '../domain/operationIds';
@@ -7,24 +7,25 @@ import { selectOperations } from '../redux/outbox/selectors';
 import type { RootState } from '../redux/rootReducer';
 import { getServerInstant, type SessionContext } from './session';
 
-export function createOperation(
-  context: SessionContext,
-  content: OperationContent,
-): PhoneOperation {
+/** `performedAt` defaults to the current time. */
+export type OperationInput = OperationContent & { performedAt?: string };
+
+export function createOperation(context: SessionContext, content: OperationInput): PhoneOperation {
   const state = context.store.getState();
   return {
     ...content,
-    id: createUuid(),
+    id: generateUuid(),
     deviceId: state.device.deviceId,
     baseVersion: getBaseVersion(state, getSubjectId(content)),
-    performedAt: getServerInstant(context),
+    performedAt: content.performedAt ?? getServerInstant(context),
   };
 }
 
-export function createStopTimer({ job, entry }: RunningTimer): OperationContent {
+export function createStopTimer({ job, entry }: RunningTimer, endAt?: string): OperationInput {
   return {
     op: 'stopTimer',
     payload: { jobId: job.id, laborEntryId: entry.id, startAt: entry.startAt },
+    performedAt: endAt,
   };
 }
 

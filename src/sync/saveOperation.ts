@@ -1,11 +1,11 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import type { OperationContent } from '../domain/applyOperation';
 import { listItems } from '../domain/records';
 import { operationsQueued } from '../redux/actions';
 import { draftChanged } from '../redux/drafts/slice';
 import { selectRunningTimer } from '../redux/records/jobSelectors';
 import type { RootState } from '../redux/rootReducer';
-import { createOperation, createStopTimer } from './createOperation';
+import { createOperation, createStopTimer, type OperationInput } from './createOperation';
 import type { UserSession } from './session';
 
 /** Resolves once the operation is in storage. After a rejection it is neither shown nor sent. */
@@ -29,15 +29,16 @@ export function startTimer(session: UserSession, jobId: string): Promise<void> {
     }
     return [
       ...(timer ? [createStopTimer(timer)] : []),
-      { op: 'startTimer', payload: { jobId, laborEntryId: createUuid() } },
+      { op: 'startTimer', payload: { jobId, laborEntryId: generateUuid() } },
     ];
   });
 }
 
-export function stopTimer(session: UserSession): Promise<void> {
+/** `endAt` defaults to the current time. */
+export function stopTimer(session: UserSession, endAt?: string): Promise<void> {
   return queueOperations(session, state => {
     const timer = selectRunningTimer(state);
-    return timer ? [createStopTimer(timer)] : [];
+    return timer ? [createStopTimer(timer, endAt)] : [];
   });
 }
 
@@ -54,10 +55,17 @@ export function queueDrafts(session: UserSession): Promise<void> {
   return queueOperations(session, () => []);
 }
 
+/** After a failed write the text remains a draft, and the user's next save reports the failure. */
+export function queueDraftsInBackground(session: UserSession): void {
+  if (listItems(session.store.getState().drafts.operations).length > 0) {
+    queueDrafts(session).catch(() => {});
+  }
+}
+
 /** Queues every draft ahead of the new operations, which preserves the order of the user's actions. */
 async function queueOperations(
   session: UserSession,
-  listContents: (state: RootState) => OperationContent[],
+  listContents: (state: RootState) => OperationInput[],
 ): Promise<void> {
   await session.store.commitAction(state =>
     operationsQueued([

@@ -9,7 +9,7 @@ import { manageBackgroundService } from './backgroundService';
 import { manageLocalReminders } from './localReminders';
 import { deleteUnusedPhotoFiles } from './photoCache';
 import { connectPushGateway, watchNotificationPermission } from './pushMessages';
-import { queueDrafts } from './saveOperation';
+import { queueDraftsInBackground } from './saveOperation';
 import type { SessionContext, UserSession } from './session';
 import { SessionTokens } from './SessionTokens';
 import { createSyncLoop } from './syncLoop';
@@ -102,9 +102,4 @@ function pollInForeground({ services, requestSync }: UserSession): () => void {
     }
   }, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
-}
-
-/** After a failed write the text remains a draft, and the user's next save reports the failure. */
-function queueDraftsInBackground(session: UserSession): void {
-  queueDrafts(session).catch(() => {});
 }

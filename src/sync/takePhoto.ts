@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import type { Photo } from '../api/schema';
 import { StorageError } from '../domain/storageError';
 import { photoQueued } from '../redux/photos/slice';
@@ -22,7 +22,7 @@ export async function takePhoto(session: UserSession, target: PhotoTarget): Prom
     return 'cancelled';
   }
 
-  const id = createUuid();
+  const id = generateUuid();
   try {
     await photoFiles.storeFile(temporaryUri, getPhotoFileName(session, id, 'full'));
   } catch (error) {

@@ -7,6 +7,7 @@ import { formatCount } from '../../utils/formatCount';
 import { SyncMarker } from '../sync';
 import { AppText, Card, Divider, Touchable, WrapRow } from '../ui';
 import { JobCardFields } from './JobCardFields';
+import { MachineLabel } from './MachineLabel';
 import { PriorityBadge } from './PriorityBadge';
 import { StatusBadge } from './StatusBadge';
 import { useOpenJob } from './useOpenJob';
@@ -36,11 +37,7 @@ export const JobCard = memo(function JobCardContent({ job, footer }: Props): Rea
             <StatusBadge status={job.status} />
           </WrapRow>
         </WrapRow>
-        {machine && (
-          <AppText numberOfLines={2}>
-            <AppText variant="bodyStrong">{machine.unitNumber}</AppText> {machine.description}
-          </AppText>
-        )}
+        {machine && <MachineLabel machine={machine} />}
         <Divider />
         <JobCardFields job={job} />
         <SyncMarker

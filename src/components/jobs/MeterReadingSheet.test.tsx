@@ -52,3 +52,15 @@ test('rejects a negative reading', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a number from 0/);
 });
+
+test('voids a mistyped reading from the job', async () => {
+  const { syncCall } = await submitReading('12100');
+  await pressButton('Save anyway');
+  await pressButton(/^Meter reading, 12,100 h/);
+
+  await pressButton('Mistyped? Void 12,100 h');
+  await pressButton('Void reading');
+
+  await screen.findByText(/^Last reading 1,200 h/);
+  expect(await syncCall()).toMatchObject({ readings: [] });
+});

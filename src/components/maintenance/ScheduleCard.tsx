@@ -7,6 +7,7 @@ import { formatInterval, formatNextDue, getNextDue } from '../../domain/nextDue'
 import { formatHours } from '../../domain/numbers';
 import { useCompanyDate, useMachine, useTemplate, useUser } from '../../hooks';
 import { formatDate } from '../../utils/formatDate';
+import { MachineLabel } from '../jobs/MachineLabel';
 import { SyncMarker } from '../sync';
 import { AppText, Badge, Card, Divider, FieldGrid, IconLabel, WrapRow } from '../ui';
 import { useScheduleOptions } from './useScheduleOptions';
@@ -28,6 +29,8 @@ export function ScheduleCard({ schedule, showsMachine, footer }: Props): ReactEl
     .map(option => option.label);
   const nextDue = getNextDue(schedule, machine, companyDate);
   const { forecastDate } = nextDue;
+  // Without an interval in hours, the baseline is only the reading when the schedule was added.
+  const lastDoneHours = schedule.intervalHours === null ? null : schedule.lastDoneHours;
   const isActive = machine?.status !== 'retired';
   const isForecastFirst =
     forecastDate !== null && (schedule.nextDueDate === null || forecastDate < schedule.nextDueDate);
@@ -40,11 +43,7 @@ export function ScheduleCard({ schedule, showsMachine, footer }: Props): ReactEl
           <Badge label={formatNextDue(nextDue)} tone={nextDue.isDue ? 'danger' : 'neutral'} />
         )}
       </WrapRow>
-      {showsMachine && machine && (
-        <AppText numberOfLines={2}>
-          <AppText variant="bodyStrong">{machine.unitNumber}</AppText> {machine.description}
-        </AppText>
-      )}
+      {showsMachine && machine && <MachineLabel machine={machine} />}
       <Divider />
       <FieldGrid
         fields={[
@@ -56,7 +55,7 @@ export function ScheduleCard({ schedule, showsMachine, footer }: Props): ReactEl
           { label: 'Technician', value: assignee?.active ? assignee.name : 'Unassigned' },
           {
             label: 'Last done',
-            value: formatMilestone(schedule.lastDoneHours, schedule.lastDoneAt, ' · '),
+            value: formatMilestone(lastDoneHours, schedule.lastDoneAt, ' · '),
           },
         ]}
       />

@@ -4,10 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../domain/errorMessages';
 import { usePhotoActions, usePhotoUri, useUser, type JobPhoto } from '../../hooks';
 import { theme } from '../../theme';
-import { AppText, Button, IconButton, useCurrentModal, useDialogs, useToast } from '../ui';
+import { AppText, Button, IconButton, useConfirmedAction, useCurrentModal } from '../ui';
 import { FullScreenModal } from '../ui/modals/FullScreenModal';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -24,8 +23,7 @@ export function PhotoViewer({ photos, initialIndex, canRemove }: Props): ReactEl
   const author = useUser(photo.takenBy);
   const { removePhoto } = usePhotoActions();
   const { closeModal } = useCurrentModal();
-  const { confirmAction } = useDialogs();
-  const showToast = useToast();
+  const runConfirmedAction = useConfirmedAction();
   const title = `Photo ${index + 1} of ${photos.length}`;
 
   function shiftIndex(offset: number): void {
@@ -33,16 +31,15 @@ export function PhotoViewer({ photos, initialIndex, canRemove }: Props): ReactEl
   }
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const isRemoved = await runConfirmedAction({
       title: 'Remove this photo?',
       message: 'It will no longer be part of this job.',
       confirmLabel: 'Remove',
-      isDestructive: true,
+      successMessage: 'Photo removed',
+      action: () => removePhoto(photo.jobId, photo.id),
     });
-    if (isConfirmed) {
-      await removePhoto(photo.jobId, photo.id).then(closeModal, error =>
-        showToast(getErrorMessage(error), 'error'),
-      );
+    if (isRemoved) {
+      closeModal();
     }
   }
 

@@ -1,21 +1,30 @@
+import { getErrorMessage } from '../../domain/errorMessages';
+import { StorageError } from '../../domain/storageError';
 import { usePhotoActions } from '../../hooks';
 import type { PhotoTarget } from '../../sync/takePhoto';
 import { useToast } from '../ui';
 import { useCameraDeniedDialog } from './useCameraDeniedDialog';
 
-/** Returns a function that opens the camera, and explains a denied permission or a failed save. */
-export function useAddPhoto(target: PhotoTarget): () => Promise<void> {
+/** The returned function opens the camera, explains any failure, and resolves to whether it saved a photo. */
+export function useAddPhoto(target: PhotoTarget): () => Promise<boolean> {
   const { takePhoto } = usePhotoActions();
   const showToast = useToast();
   const showCameraDeniedDialog = useCameraDeniedDialog();
 
   return async () => {
     try {
-      if ((await takePhoto(target)) === 'denied') {
+      const result = await takePhoto(target);
+      if (result === 'denied') {
         await showCameraDeniedDialog();
       }
-    } catch {
-      showToast('Photo not saved. Check this phone’s free storage and try again.', 'error');
+      return result === 'saved';
+    } catch (error) {
+      const isStorageError = error instanceof StorageError;
+      showToast(
+        isStorageError ? getErrorMessage(error) : 'The camera didn’t return a photo. Try again.',
+        'error',
+      );
+      return false;
     }
   };
 }

@@ -8,9 +8,10 @@ import { ScannerModal } from './ScannerModal';
 interface Props {
   label: string;
   onScan: (value: string) => void;
+  isFilled?: boolean;
 }
 
-export function ScanButton({ label, onScan }: Props): ReactElement {
+export function ScanButton({ label, onScan, isFilled }: Props): ReactElement {
   const { camera } = useServices();
   const openModal = useOpenModal();
   const showCameraDeniedDialog = useCameraDeniedDialog();
@@ -24,6 +25,12 @@ export function ScanButton({ label, onScan }: Props): ReactElement {
   }
 
   return (
-    <IconButton icon={ScanBarcode} label={label} color="primary" isFilled onPress={openScanner} />
+    <IconButton
+      icon={ScanBarcode}
+      label={label}
+      color="primary"
+      isFilled={isFilled}
+      onPress={openScanner}
+    />
   );
 }

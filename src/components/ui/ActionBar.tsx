@@ -17,7 +17,13 @@ export function ActionBar({ hint, children }: Props): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(bottom, theme.spacing.md) }]}>
       {hint !== undefined && (
-        <AppText variant="detail" color="textSecondary" aria-live="polite" style={styles.hint}>
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          aria-live="polite"
+          maxFontSizeMultiplier={theme.maxFontScale.compact}
+          style={styles.hint}
+        >
           {hint}
         </AppText>
       )}

@@ -26,7 +26,11 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
       <AppText color="textSecondary" style={styles.text}>
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,4 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.primaryTint,
   },
   text: { textAlign: 'center' },
+  action: { minWidth: '65%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../theme';
 import { AppText } from './AppText';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface GridField {
   label: string;
@@ -14,10 +15,12 @@ interface Props {
 
 /** Labelled values in a row that wraps. An empty value shows a dash. */
 export function FieldGrid({ fields }: Props): ReactElement {
+  // Four fields rarely fit one row, and two rows of two read better than three and one.
+  const hasTwoColumns = !useIsLargeText() && fields.length === 4;
   return (
     <View style={styles.grid}>
       {fields.map(({ label, value }) => (
-        <View key={label} style={styles.field}>
+        <View key={label} style={[styles.field, hasTwoColumns && styles.halfWidth]}>
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
@@ -36,4 +39,5 @@ const styles = StyleSheet.create({
     rowGap: theme.spacing.sm,
   },
   field: { flexGrow: 1, maxWidth: '100%' },
+  halfWidth: { flexBasis: '45%' },
 });

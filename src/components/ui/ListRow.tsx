@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowLabel, rowStyles, type RowLabelProps } from './RowLabel';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props extends RowLabelProps {
   value?: string;
@@ -20,14 +21,16 @@ export function ListRow({
   onPress,
   ...labelProps
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="detail" color={valueColor} style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      <RowLabel {...labelProps} />
-      {value !== undefined && (
-        <AppText variant="detail" color={valueColor} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <RowLabel {...labelProps}>{isLargeText && valueText}</RowLabel>
+      {!isLargeText && valueText}
     </>
   );
 

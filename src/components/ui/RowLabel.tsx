@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../theme';
 import { AppText } from './AppText';
@@ -12,7 +12,12 @@ export interface RowLabelProps {
 }
 
 /** The leading part of a row that has `rowStyles.row`. */
-export function RowLabel({ label, icon, description }: RowLabelProps): ReactElement {
+export function RowLabel({
+  label,
+  icon,
+  description,
+  children,
+}: PropsWithChildren<RowLabelProps>): ReactElement {
   return (
     <>
       {icon && <Icon icon={icon} color="primary" />}
@@ -23,6 +28,7 @@ export function RowLabel({ label, icon, description }: RowLabelProps): ReactElem
             {description}
           </AppText>
         )}
+        {children}
       </View>
     </>
   );

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import type { Option } from './Option';
 import { Touchable } from './Touchable';
 
-interface Props<Value> {
+export interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -18,7 +18,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   segmentRole = 'tab',
-}: Props<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   const isTabList = segmentRole === 'tab';
 
   return (

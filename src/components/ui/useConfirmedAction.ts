@@ -5,7 +5,7 @@ interface ConfirmedAction {
   title: string;
   message: string;
   confirmLabel: string;
-  successMessage: string;
+  successMessage?: string;
   action: () => Promise<unknown>;
 }
 

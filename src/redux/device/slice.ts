@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 interface DeviceState {
   /** Survives sign-out, so that operations queued before and after it do not conflict. */
@@ -13,7 +13,7 @@ interface DeviceState {
 const deviceSlice = createSlice({
   name: 'device',
   initialState: (): DeviceState => ({
-    deviceId: createUuid(),
+    deviceId: generateUuid(),
     clockOffsetMs: 0,
     servicePausedUntil: null,
   }),

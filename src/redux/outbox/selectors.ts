@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { PhoneOperation, PhoneOperationName } from '../../domain/applyOperation';
+import { memoizeByIdentity } from '../../domain/memoizeByIdentity';
 import { getSubjectId, listChangedIds, listReferencedIds } from '../../domain/operationIds';
 import { listItems } from '../../domain/records';
 import type { RootState } from '../rootReducer';
@@ -30,10 +31,13 @@ export const selectSendableOperations = createSelector([selectOutboxEntries], en
   return sendableOperations;
 });
 
+// Each edit indexes the whole outbox again.
+const getChangedIds = memoizeByIdentity(listChangedIds);
+
 const selectEntriesByRecordId = createSelector([selectOutboxEntries], entries => {
   const entriesByRecordId = new Map<string, OutboxEntry[]>();
   for (const entry of entries) {
-    for (const id of listChangedIds(entry.operation)) {
+    for (const id of getChangedIds(entry.operation)) {
       const recordEntries = entriesByRecordId.get(id) ?? [];
       recordEntries.push(entry);
       entriesByRecordId.set(id, recordEntries);

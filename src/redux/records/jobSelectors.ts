@@ -12,10 +12,6 @@ export interface OpenJobs {
   pmJobs: PmJob[];
 }
 
-export interface MyWork extends OpenJobs {
-  closedJobs: Job[];
-}
-
 const selectUserId = (state: RootState): string => state.user.id;
 const selectMachinesById = (state: RootState): Collection<Machine> => selectView(state).machines;
 const selectDateArgument = (_: RootState, companyDate: string): string => companyDate;
@@ -25,9 +21,8 @@ export function selectJob(state: RootState, jobId: string): Job | undefined {
 }
 
 /** Includes the jobs that have left the user's scope. */
-export const selectStoredJobs = createSelector(
-  [(state: RootState) => selectView(state).jobs],
-  jobs => listItems(jobs),
+const selectStoredJobs = createSelector([(state: RootState) => selectView(state).jobs], jobs =>
+  listItems(jobs),
 );
 
 export const selectListedJobs = createSelector(
@@ -49,10 +44,7 @@ export const selectRunningTimer = createSelector(
 
 export const selectMyWork = createSelector(
   [selectAssignedJobs, selectMachinesById, selectDateArgument],
-  (jobs, machines, companyDate): MyWork => ({
-    ...sortOpenJobs(jobs, machines, companyDate),
-    closedJobs: sortClosedJobs(jobs),
-  }),
+  sortOpenJobs,
 );
 
 export const selectOpenJobs = createSelector(
@@ -60,7 +52,12 @@ export const selectOpenJobs = createSelector(
   sortOpenJobs,
 );
 
-export const selectClosedJobs = createSelector([selectListedJobs], sortClosedJobs);
+export const selectClosedJobs = createSelector([selectListedJobs], jobs =>
+  sortNewestFirst(
+    jobs.filter(job => !isJobOpen(job)),
+    job => job.closedAt ?? job.updatedAt,
+  ),
+);
 
 export const selectDamageInbox = createSelector([selectListedJobs], jobs =>
   sortNewestFirst(jobs.filter(hasUnreviewedDamage), call => call.createdAt),
@@ -73,11 +70,4 @@ function sortOpenJobs(jobs: Job[], machines: Collection<Machine>, companyDate: s
     calls: openJobs.filter(job => job.type === 'call').sort(compareCalls),
     pmJobs: sortPmJobs(pmJobs, machines, companyDate),
   };
-}
-
-function sortClosedJobs(jobs: Job[]): Job[] {
-  return sortNewestFirst(
-    jobs.filter(job => !isJobOpen(job)),
-    job => job.closedAt ?? job.updatedAt,
-  );
 }

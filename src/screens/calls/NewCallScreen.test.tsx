@@ -121,7 +121,7 @@ test('finds a machine by a scanned serial', async () => {
   await pressButton('Scan label');
   await scanBarcode(machine.serial);
 
-  expect(await screen.findByText(`U-104 ${machine.description}`)).toBeOnTheScreen();
+  expect(await screen.findByText(`U-104 · ${machine.description}`)).toBeOnTheScreen();
 });
 
 test.each([

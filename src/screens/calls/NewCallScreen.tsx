@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { UNASSIGNED_OPTION, useTechnicianOptions } from '../../components/jobs';
 import { FormScreen, FormSection, FormSelectField } from '../../components/ui';
-import { lookUpMachines } from '../../domain/machines';
+import { lookUpMachines } from '../../domain/machineSearch';
 import { useCompany, useMachines, useSaveOperation } from '../../hooks';
 import { EMPTY_CALL_VALUES, getCallDetails, type CallValues } from './callForm';
 import { CallFields } from './components/CallFields';

@@ -98,3 +98,13 @@ test('shows "Changed by office" with the kept findings after a reassignment', as
   expect(await screen.findByText('Kept as a note')).toBeOnTheScreen();
   expect(await screen.findByText(FINDINGS)).toBeOnTheScreen();
 });
+
+test('queues findings that still have the focus when the user goes back', async () => {
+  const { phone } = await renderCallDetail();
+  await phone.disconnectNetwork();
+  await enterText('Findings', 'Valve leaks');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
+});

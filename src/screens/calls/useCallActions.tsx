@@ -1,4 +1,5 @@
 import type { ServiceCall } from '../../api/schema';
+import { useConfirmLongTimer } from '../../components/jobs';
 import { useOpenModal, useRunAction, useToast } from '../../components/ui';
 import { useSaveOperation } from '../../hooks';
 import { HoldSheet } from './components/HoldSheet';
@@ -18,14 +19,15 @@ export function useCallActions(call: ServiceCall, onFindingsMissing: () => void)
   const completeCall = useCompleteCall(call, onFindingsMissing);
   const saveOperation = useSaveOperation();
   const openModal = useOpenModal();
+  const confirmLongTimer = useConfirmLongTimer();
   const runAction = useRunAction();
   const showToast = useToast();
 
-  function holdCall(): void {
-    if (call.status === 'in_progress') {
-      openModal(<HoldSheet jobId={call.id} />);
-    } else {
+  async function holdCall(): Promise<void> {
+    if (call.status !== 'in_progress') {
       showToast('A call can be put on hold once its timer has been started.', 'error');
+    } else if (await confirmLongTimer(call.id)) {
+      openModal(<HoldSheet jobId={call.id} />);
     }
   }
 

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ServiceCall } from '../../api/schema';
+import { useConfirmLongTimer } from '../../components/jobs';
 import { useDialogs, useRunAction, useToast } from '../../components/ui';
 import { getErrorCodeMessage } from '../../domain/errorMessages';
 import { useCallCompletion, useCurrentUser, useTimerActions } from '../../hooks';
 
-/** Completing takes at most one dialog, which covers both the user's timer and the machine's status. */
+/** One dialog covers both the user's timer and the machine's status. */
 export function useCompleteCall(
   call: ServiceCall,
   onFindingsMissing: () => void,
@@ -14,6 +15,7 @@ export function useCompleteCall(
   const { getCompletionError, completeCall } = useCallCompletion(call.id);
   const { stopTimer } = useTimerActions();
   const { confirmAction, promptChoice } = useDialogs();
+  const confirmLongTimer = useConfirmLongTimer();
   const runAction = useRunAction();
   const showToast = useToast();
 
@@ -39,8 +41,7 @@ export function useCompleteCall(
   }
 
   return async () => {
-    const completionError = getCompletionError();
-    if (completionError === 'findings_required') {
+    if (getCompletionError() === 'findings_required') {
       onFindingsMissing();
       return;
     }
@@ -49,7 +50,10 @@ export function useCompleteCall(
       return;
     }
 
-    const isTimerRunning = completionError === 'timer_running';
+    if (!(await confirmLongTimer(call.id))) {
+      return;
+    }
+    const isTimerRunning = getCompletionError() === 'timer_running';
     const isBackInService = call.isMachineDown
       ? await promptBackInService(isTimerRunning)
       : undefined;

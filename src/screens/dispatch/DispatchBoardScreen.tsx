@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { UnsyncedBadge } from '../../components/sync';
-import { FloatingAddButton, Screen, SegmentedControl, TitleHeader } from '../../components/ui';
+import { FloatingAddButton, Screen, ScreenTabs, TitleHeader } from '../../components/ui';
 import { useDamageInbox, useOpenJobs } from '../../hooks';
-import { theme } from '../../theme';
 import { CallQueue } from './components/CallQueue';
 import { DamageInbox } from './components/DamageInbox';
 import { PmQueue } from './components/PmQueue';
@@ -18,17 +16,15 @@ export function DispatchBoardScreen(): ReactElement {
   return (
     <Screen>
       <TitleHeader title="Dispatch Board" trailing={<UnsyncedBadge />} />
-      <View style={styles.tabs}>
-        <SegmentedControl
-          options={[
-            { value: 'calls', label: `Calls ${calls.length}` },
-            { value: 'pm', label: `PM ${pmJobs.length}` },
-            { value: 'damage', label: `Damage ${damageCalls.length}` },
-          ]}
-          value={selectedTab}
-          onChange={setSelectedTab}
-        />
-      </View>
+      <ScreenTabs
+        options={[
+          { value: 'calls', label: `Calls ${calls.length}` },
+          { value: 'pm', label: `PM ${pmJobs.length}` },
+          { value: 'damage', label: `Damage ${damageCalls.length}` },
+        ]}
+        value={selectedTab}
+        onChange={setSelectedTab}
+      />
       {selectedTab === 'calls' && <CallQueue />}
       {selectedTab === 'pm' && <PmQueue />}
       {selectedTab === 'damage' && <DamageInbox />}
@@ -36,7 +32,3 @@ export function DispatchBoardScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
-});

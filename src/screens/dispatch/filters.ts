@@ -1,5 +1,7 @@
 import type { JobStatus, Machine, ServiceCall } from '../../api/schema';
 import { formatJobReference } from '../../domain/jobs';
+import type { Collection } from '../../domain/records';
+import { containsEveryWord, splitSearchWords } from '../../domain/textSearch';
 
 /** A null filter matches every call. */
 export interface CallFilters {
@@ -12,25 +14,23 @@ export const NO_FILTERS: CallFilters = { searchText: '', technicianId: null, sta
 
 export function filterCalls(
   calls: ServiceCall[],
-  machinesById: Map<string, Machine>,
+  machinesById: Collection<Machine>,
   { searchText, technicianId, status }: CallFilters,
 ): ServiceCall[] {
-  const words = searchText.trim().toLowerCase().split(/\s+/);
+  const words = splitSearchWords(searchText);
 
   return calls.filter(call => {
-    const machine = machinesById.get(call.machineId);
+    const machine = machinesById[call.machineId];
     const callText = [
       formatJobReference(call),
       call.customerName,
       machine?.unitNumber,
       machine?.description,
-    ]
-      .join(' ')
-      .toLowerCase();
+    ].join(' ');
     return (
       (technicianId === null || call.assigneeId === technicianId) &&
       (status === null || call.status === status) &&
-      words.every(word => callText.includes(word))
+      containsEveryWord(callText, words)
     );
   });
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FirstSyncGate, UnsyncedBadge } from '../../components/sync';
 import { AppText, CardList, FloatingAddButton, Screen, TitleHeader } from '../../components/ui';
-import { lookUpMachines } from '../../domain/machines';
+import { lookUpMachines } from '../../domain/machineSearch';
 import { isDispatcher } from '../../domain/roles';
 import { useCurrentUser, useMachines, useRefresh } from '../../hooks';
 import { formatCount } from '../../utils/formatCount';

@@ -1,9 +1,7 @@
 import Forklift from 'lucide-react-native/icons/forklift';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BackHeader, EmptyState, Screen, SegmentedControl, type Option } from '../../components/ui';
+import { BackHeader, EmptyState, Screen, ScreenTabs, type Option } from '../../components/ui';
 import { useMachine, useRefresh } from '../../hooks';
-import { theme } from '../../theme';
 import { HistoryTab } from './components/HistoryTab';
 import { MachineStatusBadge } from './components/MachineStatusBadge';
 import { MeterTab } from './components/MeterTab';
@@ -44,16 +42,10 @@ export function MachineDetailScreen({
         title={machine.unitNumber}
         trailing={<MachineStatusBadge status={machine.status} />}
       />
-      <View style={styles.tabs}>
-        <SegmentedControl options={TAB_OPTIONS} value={selectedTab} onChange={setSelectedTab} />
-      </View>
+      <ScreenTabs options={TAB_OPTIONS} value={selectedTab} onChange={setSelectedTab} />
       {selectedTab === 'history' && <HistoryTab machine={machine} />}
       {selectedTab === 'meter' && <MeterTab machine={machine} />}
       {selectedTab === 'schedules' && <SchedulesTab machine={machine} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.sm },
-});

@@ -1,5 +1,5 @@
 import type { Machine, MachineStatus } from '../../api/schema';
-import { searchMachines } from '../../domain/machines';
+import { searchMachines } from '../../domain/machineSearch';
 
 export interface MachineFilters {
   searchText: string;

@@ -59,7 +59,7 @@ test('returns to New Call with the machine created from its lookup', async () =>
   await enterText('Description', 'Light tower');
   await saveMachine();
 
-  expect(await screen.findByText('U-900 Light tower')).toBeOnTheScreen();
+  expect(await screen.findByText('U-900 · Light tower')).toBeOnTheScreen();
 });
 
 test('names a unit number that is taken in another case', async () => {

@@ -23,7 +23,7 @@ test('adds time that the timer missed', async () => {
 
   await addEntry('09:00', '10:30');
 
-  await screen.findByText('1 h 30 min in total');
+  await screen.findByText('1 h 30 min logged');
   expect((await syncCall()).laborEntries).toMatchObject([{ minutes: 90 }]);
 });
 
@@ -35,7 +35,7 @@ test('corrects an entry', async () => {
   await enterTime('End', '09:45');
   await pressButton('Save time');
 
-  await screen.findByText('45 min in total');
+  await screen.findByText('45 min logged');
   expect((await syncCall()).laborEntries).toMatchObject([{ minutes: 45 }]);
 });
 

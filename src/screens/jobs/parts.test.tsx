@@ -128,7 +128,6 @@ describe('a part and a photo added offline', () => {
     await enterText('Part or fluid', 'Hose clamp');
     await savePart();
     await pressButton('Photos');
-    await pressButton('Take photo');
     await screen.findByLabelText('Photo 1: Pending');
     return renderedCall;
   }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PmJob } from '../../api/schema';
-import { MeterReadingSheet } from '../../components/jobs';
+import { MeterReadingSheet, useConfirmLongTimer } from '../../components/jobs';
 import { useDialogs, useOpenModal, useRunAction } from '../../components/ui';
 import { listFailedItems, needsFollowUpCall } from '../../domain/checklists';
 import { findJobReading } from '../../domain/readings';
@@ -17,6 +17,7 @@ export function useReturnToService(job: PmJob): () => Promise<void> {
   const saveOperation = useSaveOperation();
   const openModal = useOpenModal();
   const { promptChoice } = useDialogs();
+  const confirmLongTimer = useConfirmLongTimer();
   const runAction = useRunAction();
 
   function promptReading(): Promise<MeterAnswer | null> {
@@ -47,6 +48,10 @@ export function useReturnToService(job: PmJob): () => Promise<void> {
   }
 
   return async () => {
+    if (!(await confirmLongTimer(job.id))) {
+      return;
+    }
+
     const meterAnswer = findJobReading(job) ? 'recorded' : await promptReading();
     if (meterAnswer === null) {
       return;

@@ -11,9 +11,8 @@ import {
   Screen,
   ScrollBody,
   TitleHeader,
-  useDialogs,
+  useConfirmedAction,
   useOpenModal,
-  useRunAction,
 } from '../../components/ui';
 import {
   useAccount,
@@ -34,33 +33,27 @@ export function SettingsScreen(): ReactElement {
   const backgroundService = useBackgroundService();
   const { signOut } = useAuth();
   const { requestDeletion } = useAccount();
-  const { confirmAction } = useDialogs();
   const openModal = useOpenModal();
-  const runAction = useRunAction();
+  const runConfirmedAction = useConfirmedAction();
 
-  async function handleRequestDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function handleRequestDeletion(): Promise<boolean> {
+    return runConfirmedAction({
       title: 'Request data deletion?',
       message:
         'Your administrator will be asked to delete your account, name and email. The shop keeps its service and billing records.',
       confirmLabel: 'Send request',
-      isDestructive: true,
+      successMessage: 'Request sent to your administrator',
+      action: requestDeletion,
     });
-    if (isConfirmed) {
-      await runAction(requestDeletion, 'Request sent to your administrator');
-    }
   }
 
-  async function handleSignOut(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function handleSignOut(): Promise<boolean> {
+    return runConfirmedAction({
       title: 'Sign out?',
       message: describeSignOut(syncStatus.unsyncedCount, runningTimer !== null),
       confirmLabel: 'Sign out',
-      isDestructive: true,
+      action: signOut,
     });
-    if (isConfirmed) {
-      await runAction(signOut);
-    }
   }
 
   return (

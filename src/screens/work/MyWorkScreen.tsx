@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
-import { JobCard, RecentWorkLink } from '../../components/jobs';
+import { JobCard, RecentWorkLink, RunningJobTimer } from '../../components/jobs';
 import {
   ConflictBanners,
   ConnectivityBanner,
@@ -19,7 +19,6 @@ import {
 import type { Job } from '../../domain/jobs';
 import { useMyWork, useRefresh, useRunningTimer } from '../../hooks';
 import { NotificationBanner } from './components/NotificationBanner';
-import { RunningJobTimer } from './components/RunningJobTimer';
 
 const EMPTY_MESSAGES = {
   calls: 'Calls appear here when the office assigns them to you. Tap + to create one.',
@@ -43,7 +42,7 @@ export function MyWorkScreen(): ReactElement {
         onRefresh={refreshRecords}
         ListHeaderComponent={
           <>
-            {runningTimer && <RunningJobTimer {...runningTimer} />}
+            {runningTimer && <RunningJobTimer timer={runningTimer} />}
             <ConnectivityBanner />
             <NotificationBanner />
             <ConflictBanners />

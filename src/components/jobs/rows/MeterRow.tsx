@@ -5,6 +5,7 @@ import { findJobReading } from '../../../domain/readings';
 import { useSyncMarker } from '../../../hooks';
 import { useOpenModal } from '../../ui';
 import { MeterReadingSheet } from '../MeterReadingSheet';
+import { VoidJobReadingButton } from '../VoidJobReadingButton';
 import type { JobRowProps } from './JobRowProps';
 import { SummaryRow } from './SummaryRow';
 
@@ -15,7 +16,11 @@ export function MeterRow({ job, isReadOnly }: JobRowProps): ReactElement {
   const emptyValue = isReadOnly ? 'None' : 'Add';
 
   function openSheet(): void {
-    openModal(<MeterReadingSheet machineId={job.machineId} sourceJobId={job.id} />);
+    openModal(
+      <MeterReadingSheet machineId={job.machineId} sourceJobId={job.id}>
+        <VoidJobReadingButton jobId={job.id} />
+      </MeterReadingSheet>,
+    );
   }
 
   return (

@@ -2,12 +2,13 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { formatMinutes } from '../../../domain/formatMinutes';
 import { formatJobReference, type Job } from '../../../domain/jobs';
-import { sumLaborMinutes } from '../../../domain/labor';
+import { isLongTimer, sumLaborMinutes, type RunningTimer } from '../../../domain/labor';
 import { useCurrentUser, useRunningTimer, useServerClock, useTimerActions } from '../../../hooks';
 import { formatDateTime, formatTimeOfDay } from '../../../utils/formatTime';
 import { useDialogs, useRunAction } from '../../ui';
 import { RunningTimerPanel } from './RunningTimerPanel';
 import { TimerPanel } from './TimerPanel';
+import { useConfirmLongTimer } from './useConfirmLongTimer';
 
 interface Props {
   job: Job;
@@ -21,17 +22,22 @@ export function LaborTimerCard({ job, isReadOnly }: Props): ReactElement | null 
   const runningTimer = useRunningTimer();
   const { startTimer } = useTimerActions();
   const { confirmAction } = useDialogs();
+  const confirmLongTimer = useConfirmLongTimer();
   const runAction = useRunAction();
 
+  function confirmStop(otherTimer: RunningTimer): Promise<boolean> {
+    if (isLongTimer(otherTimer, clock.getTime())) {
+      return confirmLongTimer(otherTimer.job.id);
+    }
+    return confirmAction({
+      title: 'Stop your other timer?',
+      message: `Your timer is still running on another job (${formatJobReference(otherTimer.job)}). Only one can run at a time.`,
+      confirmLabel: 'Stop it and start this one',
+    });
+  }
+
   async function handleStart(): Promise<void> {
-    const isConfirmed =
-      !runningTimer ||
-      (await confirmAction({
-        title: 'Stop your other timer?',
-        message: `Your timer is still running on another job (${formatJobReference(runningTimer.job)}). Only one can run at a time.`,
-        confirmLabel: 'Stop it and start this one',
-      }));
-    if (isConfirmed) {
+    if (!runningTimer || (await confirmStop(runningTimer))) {
       await runAction(() => startTimer(job.id));
     }
   }
@@ -39,7 +45,7 @@ export function LaborTimerCard({ job, isReadOnly }: Props): ReactElement | null 
   if (runningTimer?.job.id === job.id) {
     const { startAt } = runningTimer.entry;
     const formatStart = isSameDay(startAt, clock.getTime()) ? formatTimeOfDay : formatDateTime;
-    return <RunningTimerPanel startAt={startAt} caption={`Started ${formatStart(startAt)}`} />;
+    return <RunningTimerPanel timer={runningTimer} caption={`Started ${formatStart(startAt)}`} />;
   }
   if (isReadOnly || (job.assigneeId !== null && job.assigneeId !== user.id)) {
     return null;

@@ -22,7 +22,11 @@ export function TimerPanel({ time, caption, action, onPress }: Props): ReactElem
       >
         {time}
       </AppText>
-      <AppText color="onPrimary" numberOfLines={2}>
+      <AppText
+        color="onPrimary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={theme.maxFontScale.compact}
+      >
         {caption}
       </AppText>
     </>

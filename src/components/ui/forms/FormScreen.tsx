@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { useDialogs } from '../modals/useDialogs';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
+import { useToast } from '../ToastProvider';
 import { useRunAction } from '../useRunAction';
 
 interface Props<Values extends FieldValues> {
@@ -32,6 +33,7 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
   const { confirmDiscard } = useDialogs();
   const runAction = useRunAction();
+  const showToast = useToast();
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -40,7 +42,7 @@ export function FormScreen<Values extends FieldValues>({
     }
   });
 
-  const submitForm = form.handleSubmit(async values => {
+  async function saveValues(values: Values): Promise<void> {
     // The button stays on screen during the exit transition, where a second tap would save again.
     if (isSavedRef.current) {
       return;
@@ -49,7 +51,12 @@ export function FormScreen<Values extends FieldValues>({
     if (isSavedRef.current) {
       navigation.goBack();
     }
-  });
+  }
+
+  // The invalid field can be scrolled out of view, and only a text field takes the focus.
+  const submitForm = form.handleSubmit(saveValues, () =>
+    showToast('Not saved. Check the marked fields.', 'error'),
+  );
 
   return (
     <Screen>

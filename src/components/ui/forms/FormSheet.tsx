@@ -31,7 +31,7 @@ export function FormSheet<Values extends FieldValues>({
   onSubmit,
   children,
 }: Props<Values>): ReactElement {
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const { closeModal } = useCurrentModal();
   const showToast = useToast();
 
@@ -58,7 +58,12 @@ export function FormSheet<Values extends FieldValues>({
           {!!errors.root?.message && (
             <Banner tone="danger" icon={CircleAlert} title={errors.root.message} />
           )}
-          <Button label={submitLabel} variant={submitVariant} onPress={submitForm} />
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -21,6 +21,8 @@ export function TextField({
       <View>
         <TextInput
           aria-label={label}
+          // VoiceOver ignores live regions, so it reads the error when the invalid field takes the focus.
+          accessibilityHint={error || hint}
           placeholderTextColor={theme.colors.textSecondary}
           maxFontSizeMultiplier={theme.maxFontScale.content}
           // iOS scrolls the caret of a multiline input above the keyboard only if the input itself does not scroll.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { theme } from '../../../theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonVariant } from '../Button';
@@ -31,34 +31,31 @@ export function Dialog<Value>({
   }
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={styles.dialog}
-      contentContainerStyle={styles.content}
-    >
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.message}>
-        {message}
-      </AppText>
+    <View style={styles.dialog}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{message}</AppText>
+      </ScrollView>
       {choices.map(({ value, label, variant }) => (
         <Button key={label} label={label} variant={variant} onPress={() => selectChoice(value)} />
       ))}
       <Button label={cancelLabel} variant="surface" onPress={closeModal} />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    gap: theme.spacing.sm,
     width: '100%',
     maxWidth: theme.sizes.dialogWidth,
     maxHeight: '80%',
+    padding: theme.spacing.xl,
+    paddingBottom: theme.spacing.md,
     borderRadius: theme.radius.xl,
     backgroundColor: theme.colors.surface,
   },
-  content: { gap: theme.spacing.sm, padding: theme.spacing.xl, paddingBottom: theme.spacing.md },
-  message: { marginBottom: theme.spacing.sm },
+  text: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { fieldLimits } from '../../../api/fieldLimits';
 import type { ServiceCall } from '../../../api/schema';
-import { PhotoField } from '../../../components/photos/PhotoField';
+import { DamagePhotos } from '../../../components/photos/DamagePhotos';
 import { AppText, BottomSheet, Field, FormSheet, FormTextField } from '../../../components/ui';
 import { getErrorCodeMessage } from '../../../domain/errorMessages';
 import { DAMAGE_NOTE_MIN_LENGTH } from '../../../domain/jobs';
@@ -22,7 +22,7 @@ export function DamageSheet({ call, isReadOnly }: Props): ReactElement {
     return (
       <BottomSheet title="Customer damage">
         <AppText selectable>{call.damageNote}</AppText>
-        <PhotoField job={currentJob} isDamage isReadOnly />
+        <DamagePhotos job={currentJob} isReadOnly />
       </BottomSheet>
     );
   }
@@ -44,7 +44,7 @@ export function DamageSheet({ call, isReadOnly }: Props): ReactElement {
         multiline
       />
       <Field label="Damage photos">
-        <PhotoField job={currentJob} isDamage isReadOnly={false} />
+        <DamagePhotos job={currentJob} />
       </Field>
     </FormSheet>
   );

@@ -3,7 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScanButton } from '../../../components/scanner/ScanButton';
 import { FormTextField } from '../../../components/ui';
 import { getErrorCodeMessage } from '../../../domain/errorMessages';
-import { lookUpMachines } from '../../../domain/machines';
+import { lookUpMachines } from '../../../domain/machineSearch';
 import { useCustomer, useMachines } from '../../../hooks';
 import type { CallValues } from '../callForm';
 import { MachineMatch } from './MachineMatch';

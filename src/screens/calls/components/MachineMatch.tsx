@@ -20,7 +20,7 @@ export function MachineMatch({ machine }: Props): ReactElement {
       <Banner
         tone={machine.status === 'retired' ? 'neutral' : 'success'}
         icon={CircleCheck}
-        title={`${machine.unitNumber} ${machine.description}`}
+        title={[machine.unitNumber, machine.description].filter(Boolean).join(' · ')}
         message={[formatMakeModel(machine), machine.serial].filter(Boolean).join(' · ')}
       />
       {openCalls.length > 0 && (

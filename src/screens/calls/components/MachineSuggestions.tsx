@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import type { Machine } from '../../../api/schema';
 import { Banner, SuggestionList } from '../../../components/ui';
-import { searchMachines } from '../../../domain/machines';
+import { suggestMachines } from '../../../domain/machineSearch';
 import { isDispatcher } from '../../../domain/roles';
 import { useCurrentUser, useMachines } from '../../../hooks';
 
@@ -15,9 +15,7 @@ interface Props {
 export function MachineSuggestions({ query, onSelect }: Props): ReactElement {
   const navigation = useNavigation();
   const canCreateMachine = isDispatcher(useCurrentUser());
-  const machines = searchMachines(useMachines(), query).filter(
-    ({ status }) => status !== 'retired',
-  );
+  const machines = suggestMachines(useMachines(), query);
 
   if (machines.length > 0) {
     return (

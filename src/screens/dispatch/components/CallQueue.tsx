@@ -1,23 +1,20 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
-import { DispatchJobCard, RecentWorkLink } from '../../../components/jobs';
+import { useState, type ReactElement } from 'react';
+import { DispatchJobCard, RecentWorkLink, RunningJobTimer } from '../../../components/jobs';
 import { ConflictBanners, ConnectivityBanner, FirstSyncGate } from '../../../components/sync';
 import { AppText, CardList, EmptyState } from '../../../components/ui';
-import { useMachines, useOpenJobs, useRefresh } from '../../../hooks';
+import { useMachinesById, useOpenJobs, useRefresh, useRunningTimer } from '../../../hooks';
 import { filterCalls, NO_FILTERS } from '../filters';
 import { CallFilterBar } from './CallFilterBar';
 
 export function CallQueue(): ReactElement {
   const { calls } = useOpenJobs();
-  const machines = useMachines();
+  const machinesById = useMachinesById();
+  const runningTimer = useRunningTimer();
   const { isRefreshing, refreshRecords } = useRefresh();
   const [filters, setFilters] = useState(NO_FILTERS);
 
-  const machinesById = useMemo(
-    () => new Map(machines.map(machine => [machine.id, machine])),
-    [machines],
-  );
   const matchingCalls = filterCalls(calls, machinesById, filters);
   const unassignedCalls = matchingCalls.filter(call => call.assigneeId === null);
   const assignedCalls = matchingCalls.filter(call => call.assigneeId !== null);
@@ -30,6 +27,7 @@ export function CallQueue(): ReactElement {
       onRefresh={refreshRecords}
       ListHeaderComponent={
         <>
+          {runningTimer && <RunningJobTimer timer={runningTimer} />}
           <ConnectivityBanner />
           <ConflictBanners />
           <CallFilterBar filters={filters} onChange={setFilters} />

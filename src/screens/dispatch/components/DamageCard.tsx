@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { ServiceCall } from '../../../api/schema';
 import { JobCard } from '../../../components/jobs';
-import { PhotoField } from '../../../components/photos/PhotoField';
+import { DamagePhotos } from '../../../components/photos/DamagePhotos';
 import { Banner, Button, useRunAction } from '../../../components/ui';
 import { useSaveOperation } from '../../../hooks';
 
@@ -33,7 +33,7 @@ export function DamageCard({ call }: Props): ReactElement {
             title="Customer damage"
             message={call.damageNote}
           />
-          <PhotoField job={call} isDamage isReadOnly />
+          <DamagePhotos job={call} isReadOnly />
           <Button label="Reviewed" icon={Check} variant="secondary" onPress={reviewDamage} />
         </>
       }

@@ -16,7 +16,7 @@ import {
   TextButton,
   WrapRow,
 } from '../../../components/ui';
-import { searchMachines } from '../../../domain/machines';
+import { searchMachines } from '../../../domain/machineSearch';
 import { useMachines, useOpenJobs, useRefresh, useSchedulesDueSoon } from '../../../hooks';
 
 export function PmQueue(): ReactElement {

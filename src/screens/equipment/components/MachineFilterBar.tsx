@@ -31,7 +31,7 @@ export function MachineFilterBar({ filters, onChange, onScan }: Props): ReactEle
         placeholder="Unit, serial, make, model"
         value={filters.searchText}
         onChangeText={searchText => onChange({ ...filters, searchText })}
-        trailing={<ScanButton label="Scan label" onScan={onScan} />}
+        trailing={<ScanButton label="Scan label" onScan={onScan} isFilled />}
       />
       <WrapRow>
         <FilterChip

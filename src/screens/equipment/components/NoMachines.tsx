@@ -3,7 +3,7 @@ import Forklift from 'lucide-react-native/icons/forklift';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/ui';
-import { searchMachines } from '../../../domain/machines';
+import { searchMachines } from '../../../domain/machineSearch';
 import { isDispatcher } from '../../../domain/roles';
 import { useCurrentUser, useMachines } from '../../../hooks';
 

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MeterReading } from '../../../api/schema';
+import { useVoidReading } from '../../../components/jobs';
 import { SyncMarker } from '../../../components/sync';
-import { AppText, Badge, Card, Touchable, useConfirmedAction } from '../../../components/ui';
+import { AppText, Badge, Card, Touchable } from '../../../components/ui';
 import { formatHours } from '../../../domain/numbers';
 import { canVoidReading } from '../../../domain/readings';
-import { useCurrentUser, useSaveOperation, useUser } from '../../../hooks';
+import { useCurrentUser, useUser } from '../../../hooks';
 import { theme } from '../../../theme';
 import { formatDate } from '../../../utils/formatDate';
 
@@ -16,21 +17,9 @@ interface Props {
 export const ReadingCard = memo(function ReadingCardContent({ reading }: Props): ReactElement {
   const user = useCurrentUser();
   const author = useUser(reading.byUserId);
-  const saveOperation = useSaveOperation();
-  const runConfirmedAction = useConfirmedAction();
+  const voidReading = useVoidReading();
   const { isVoided, replacedMeterHours } = reading;
   const hoursText = formatHours(reading.hours);
-
-  function voidReading(): Promise<boolean> {
-    return runConfirmedAction({
-      title: `Void ${hoursText}?`,
-      message:
-        'It stays in the history but no longer counts. A PM job that it made due is cancelled unless work has started.',
-      confirmLabel: 'Void reading',
-      successMessage: 'Reading voided',
-      action: () => saveOperation('voidReading', { readingId: reading.id }),
-    });
-  }
 
   return (
     <Card style={styles.card}>
@@ -54,7 +43,11 @@ export const ReadingCard = memo(function ReadingCardContent({ reading }: Props):
       </View>
       {isVoided && <Badge label="Voided" tone="neutral" />}
       {canVoidReading(reading, user) && (
-        <Touchable aria-label={`Void ${hoursText}`} onPress={voidReading} style={styles.button}>
+        <Touchable
+          aria-label={`Void ${hoursText}`}
+          onPress={() => voidReading(reading)}
+          style={styles.button}
+        >
           <AppText variant="bodyStrong" color="primary">
             Void
           </AppText>

@@ -44,7 +44,7 @@ export function JobLabor({ job, isReadOnly }: LoadedJob): ReactElement {
         ) : (
           <>
             <AppText variant="detail" color="textSecondary">
-              {formatMinutes(sumLaborMinutes(job.laborEntries))} in total
+              {formatMinutes(sumLaborMinutes(job.laborEntries))} logged
             </AppText>
             <RowGroup>
               {job.laborEntries.map(entry => (

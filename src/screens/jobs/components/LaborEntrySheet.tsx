@@ -11,9 +11,8 @@ import {
   FormSelectField,
   FormSheet,
   TextButton,
+  useConfirmedAction,
   useCurrentModal,
-  useDialogs,
-  useRunAction,
 } from '../../../components/ui';
 import { formatMinutes } from '../../../domain/formatMinutes';
 import type { Job } from '../../../domain/jobs';
@@ -38,8 +37,7 @@ export function LaborEntrySheet({ job, entry }: Props): ReactElement {
   const clock = useServerClock();
   const technicianOptions = useTechnicianOptions();
   const saveOperation = useSaveOperation();
-  const runAction = useRunAction();
-  const { confirmAction } = useDialogs();
+  const runConfirmedAction = useConfirmedAction();
   const { closeModal } = useCurrentModal();
 
   const defaultUserId = isDispatcher(user) ? job.assigneeId : user.id;
@@ -67,17 +65,14 @@ export function LaborEntrySheet({ job, entry }: Props): ReactElement {
   }
 
   async function removeEntry({ id, minutes }: LaborEntry): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const isRemoved = await runConfirmedAction({
       title: 'Remove this time?',
       message: `${formatMinutes(minutes)} will be taken off this job.`,
       confirmLabel: 'Remove',
-      isDestructive: true,
+      successMessage: 'Time removed',
+      action: () => saveOperation('removeLaborEntry', { jobId: job.id, laborEntryId: id }),
     });
-    const payload = { jobId: job.id, laborEntryId: id };
-    if (
-      isConfirmed &&
-      (await runAction(() => saveOperation('removeLaborEntry', payload), 'Time removed'))
-    ) {
+    if (isRemoved) {
       closeModal();
     }
   }

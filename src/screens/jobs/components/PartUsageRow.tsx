@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PartUsage } from '../../../api/schema';
 import { SyncMarker } from '../../../components/sync';
-import { AppText, IconButton, useDialogs, useRunAction } from '../../../components/ui';
+import { AppText, IconButton, useConfirmedAction } from '../../../components/ui';
 import { formatDecimal } from '../../../domain/numbers';
 import { useSaveOperation } from '../../../hooks';
 import { theme } from '../../../theme';
@@ -15,23 +15,17 @@ interface Props {
 
 export function PartUsageRow({ part, isReadOnly }: Props): ReactElement {
   const saveOperation = useSaveOperation();
-  const runAction = useRunAction();
-  const { confirmAction } = useDialogs();
+  const runConfirmedAction = useConfirmedAction();
   const quantity = `${formatDecimal(part.quantity)} ${part.unit}`;
 
-  async function removePart(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function removePart(): Promise<boolean> {
+    return runConfirmedAction({
       title: 'Remove this part?',
       message: `${part.name}, ${quantity}`,
       confirmLabel: 'Remove',
-      isDestructive: true,
+      successMessage: 'Part removed',
+      action: () => saveOperation('removePart', { jobId: part.jobId, partId: part.id }),
     });
-    if (isConfirmed) {
-      await runAction(
-        () => saveOperation('removePart', { jobId: part.jobId, partId: part.id }),
-        'Part removed',
-      );
-    }
   }
 
   return (

@@ -4,8 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { PmJob } from '../../../api/schema';
 import { Banner } from '../../../components/ui';
-import { formatFailedItems, listFailedItems, needsFollowUpCall } from '../../../domain/checklists';
-import { isChecklistComplete } from '../../../domain/jobs';
+import {
+  formatFailedItems,
+  isChecklistComplete,
+  listFailedItems,
+  needsFollowUpCall,
+} from '../../../domain/checklists';
 import { formatCount } from '../../../utils/formatCount';
 import { getFollowUpCallParams } from '../followUpCall';
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import type { PmJob } from '../../../api/schema';
 import { AssignButton } from '../../../components/jobs';
 import { ActionBar, Button } from '../../../components/ui';
-import { countUnansweredItems } from '../../../domain/checklists';
-import { isChecklistComplete } from '../../../domain/jobs';
+import { countUnansweredItems, isChecklistComplete } from '../../../domain/checklists';
 import { useReturnToService } from '../useReturnToService';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, useIsLargeText } from '../../../components/ui';
 import { theme } from '../../../theme';
 
 interface Props {
@@ -10,9 +10,9 @@ interface Props {
 }
 
 export function FigureCard({ label, value, caption }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={fontScale > theme.maxFontScale.compact ? styles.fullWidth : styles.halfWidth}>
+    <Card style={isLargeText ? styles.fullWidth : styles.halfWidth}>
       <View accessible role="group" aria-label={`${label}: ${value}. ${caption}`}>
         <AppText variant="display" color="primaryDark">
           {value}

@@ -31,7 +31,7 @@ export function ChangePasswordSheet(): ReactElement {
         control={form.control}
         name="newPassword"
         label="New password"
-        hint={`At least ${LIMITS.newPassword.minLength} characters. Your other devices are signed out.`}
+        hint={`At least ${LIMITS.newPassword.minLength} characters. Your other devices will be signed out.`}
         limits={LIMITS.newPassword}
         autoComplete="new-password"
       />

@@ -7,7 +7,7 @@ import {
   ButtonRow,
   Card,
   IconLabel,
-  useDialogs,
+  useConfirmedAction,
   useRunAction,
   WrapRow,
 } from '../../../components/ui';
@@ -27,19 +27,17 @@ interface Props {
 }
 
 export function UnsyncedItemCard({ item, onRetry, onDiscard }: Props): ReactElement {
-  const { confirmAction } = useDialogs();
+  const runConfirmedAction = useConfirmedAction();
   const runAction = useRunAction();
 
-  async function handleDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function handleDiscard(): Promise<boolean> {
+    return runConfirmedAction({
       title: 'Discard this change?',
       message: 'The office will never receive it. This can’t be undone.',
       confirmLabel: 'Discard',
-      isDestructive: true,
+      successMessage: 'Change discarded',
+      action: onDiscard,
     });
-    if (isConfirmed) {
-      await runAction(onDiscard, 'Change discarded');
-    }
   }
 
   return (

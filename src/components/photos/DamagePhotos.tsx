@@ -1,0 +1,31 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Job } from '../../domain/jobs';
+import { theme } from '../../theme';
+import { Button } from '../ui';
+import { PhotoGrid } from './PhotoGrid';
+import { usePhotoGroup } from './usePhotoGroup';
+
+interface Props {
+  job: Job;
+  isReadOnly?: boolean;
+}
+
+/** Damage photos support a charge to the customer, so they cannot be removed. */
+export function DamagePhotos({ job, isReadOnly }: Props): ReactElement {
+  const { photos, addPhoto } = usePhotoGroup(job, 'damage');
+  if (isReadOnly) {
+    return <PhotoGrid photos={photos} />;
+  }
+  return (
+    <View style={styles.field}>
+      <PhotoGrid photos={photos} />
+      <Button variant="secondary" icon={Camera} label="Take photo" onPress={addPhoto} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: theme.spacing.md },
+});
