@@ -32,5 +32,7 @@ export async function startMailSink(
     },
   });
   await new Promise<void>(resolve => server.listen(port, '127.0.0.1', resolve));
+  // A sender that is killed resets its connection.
+  server.on('error', error => console.error(`mail sink: ${error.message}`));
   return () => new Promise(resolve => server.close(resolve));
 }

@@ -29,13 +29,16 @@ export function requireGo(): void {
 
 export async function requireRedis(): Promise<void> {
   const { hostname, port, host } = new URL(REDIS_URL);
-  const socket = connect({ host: hostname, port: Number(port || 6379) });
-  try {
-    await once(socket, 'connect');
-  } catch {
+  if (!(await isPortOpen(hostname, Number(port || 6379)))) {
     exitWithMessage(`Redis is unreachable at ${host}. Start it or set REDIS_URL.`);
   }
-  socket.destroy();
+}
+
+export function isPortOpen(host: string, port: number): Promise<boolean> {
+  const socket = connect({ host, port });
+  return once(socket, 'connect')
+    .then(Boolean, () => false)
+    .finally(() => socket.destroy());
 }
 
 export function findChromium(): string {

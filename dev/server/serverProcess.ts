@@ -28,7 +28,7 @@ export async function startServerProcess(
     if (child.exitCode !== null) {
       throw new Error(`wrenchline serve exited with code ${child.exitCode}`);
     }
-  } while (!(await isReady(environment.LISTEN_ADDRESS)));
+  } while (!(await isServerReady(environment.LISTEN_ADDRESS)));
 
   return async () => {
     child.kill('SIGTERM');
@@ -36,7 +36,7 @@ export async function startServerProcess(
   };
 }
 
-function isReady(listenAddress: string): Promise<boolean> {
+export function isServerReady(listenAddress: string): Promise<boolean> {
   return fetch(`http://${listenAddress}/readyz`).then(
     response => response.ok,
     () => false,

@@ -92,7 +92,8 @@ func (c *cluster) getDatabaseURL(name string) string {
 // createTemplate holds an advisory lock, because the test packages run as concurrent processes.
 func (c *cluster) createTemplate(ctx context.Context) error {
 	return pgx.BeginFunc(ctx, c, func(tx pgx.Tx) error {
-		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext($1))`, c.templateName); err != nil {
+		const lockSQL = `SELECT pg_advisory_xact_lock(hashtext($1)), set_config('idle_in_transaction_session_timeout', '0', true)`
+		if _, err := tx.Exec(ctx, lockSQL, c.templateName); err != nil {
 			return err
 		}
 		var exists bool

@@ -45,6 +45,8 @@ func Connect(ctx context.Context, databaseURL string, clock func() time.Time) (*
 	poolConfig.ConnConfig.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than the report queries that trigger it.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	// A frozen or powered-off server would otherwise hold its company's lock until TCP gives up.
+	poolConfig.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "10s"
 	poolConfig.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)

@@ -23,6 +23,17 @@ func TestOfficePagePathServesTheIndexWithThePolicysNonce(t *testing.T) {
 	require.Contains(t, response.Header.Get("Content-Security-Policy"), "style-src 'self' 'nonce-"+string(response.Body)+"'")
 }
 
+func TestOfficePolicyAdmitsNoInlineCodeOrOtherOrigin(t *testing.T) {
+	t.Parallel()
+
+	policy := startOfficeClient(t).Get("/office/").Header.Get("Content-Security-Policy")
+
+	require.Subset(t, strings.Split(policy, "; "), []string{
+		"default-src 'none'", "script-src 'self'", "connect-src 'self'", "base-uri 'none'", "form-action 'self'", "frame-ancestors 'none'",
+	})
+	require.NotRegexp(t, `unsafe-|\*|https?:`, policy)
+}
+
 func TestOfficeNonceDiffersForEachResponse(t *testing.T) {
 	t.Parallel()
 	client := startOfficeClient(t)
