@@ -1,6 +1,7 @@
 package contract
 
 import (
+	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
@@ -23,6 +24,9 @@ const (
 	maxYear = 2999
 	// RFC 3339 allows offsets that PostgreSQL rejects.
 	maxUTCOffset = 14 * time.Hour
+	// These admit every float64, such as -1.7976931348623157e+308.
+	maxNumberLength   = 400
+	maxExponentLength = 4
 )
 
 var formatOption = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
@@ -49,12 +53,12 @@ func (r *Route) ValidateRequest(request *http.Request, pathParams map[string]str
 		return convertValidationError(err)
 	}
 	for name, values := range request.URL.Query() {
-		if err := validateText(name, values[0]); err != nil {
+		if err := requireStorable(name, values[0]); err != nil {
 			return err
 		}
 	}
 	if validated, ok := request.Body.(interface{ ValidatedValue() any }); ok {
-		return validateText("", validated.ValidatedValue())
+		return requireStorable("", validated.ValidatedValue())
 	}
 	return nil
 }
@@ -76,22 +80,30 @@ func (r *Route) getUnsecuredRoute() *routers.Route {
 	return &route
 }
 
-// validateText rejects the strings that PostgreSQL cannot store, at any depth of a decoded JSON value.
-func validateText(field string, value any) error {
+// requireStorable rejects the strings and numbers that PostgreSQL cannot store, at any depth of a decoded JSON value.
+func requireStorable(field string, value any) error {
 	switch value := value.(type) {
 	case string:
 		if strings.ContainsRune(value, 0) || !utf8.ValidString(value) {
 			return apperror.NewField(openapi.ErrorCodeFieldInvalid, field, "%s contains NUL or invalid UTF-8", field)
 		}
+	case json.Number:
+		if _, exponent, _ := strings.Cut(
+			strings.ToLower(value.String()),
+			"e",
+		); len(value) > maxNumberLength ||
+			len(exponent) > maxExponentLength {
+			return apperror.NewField(openapi.ErrorCodeFieldOutOfRange, field, "%s has too many digits", field)
+		}
 	case []any:
 		for _, element := range value {
-			if err := validateText(field, element); err != nil {
+			if err := requireStorable(field, element); err != nil {
 				return err
 			}
 		}
 	case map[string]any:
 		for name, member := range value {
-			if err := validateText(name, []any{name, member}); err != nil {
+			if err := requireStorable(name, []any{name, member}); err != nil {
 				return err
 			}
 		}

@@ -19,7 +19,7 @@ import (
 
 // edgeValues are JSON values that a decoder or PostgreSQL treats specially.
 var edgeValues = []string{
-	`null`, `true`, `0`, `-1`, `0.0001`, `1e3`, `1e400`, `9223372036854775808`, `""`, `"\u0000"`, `"\ud83d"`, `[]`, `[null]`, `{}`,
+	`null`, `true`, `0`, `-1`, `0.0001`, `1e3`, `1e-999999`, `9223372036854775808`, `""`, `"\u0000"`, `"\ud83d"`, `[]`, `[null]`, `{}`,
 	`"1900-01-01T00:00:00+23:59"`, `"2999-12-31T23:59:59Z"`, `"2026-02-30"`, `"urn:uuid:` + callID.String() + `"`,
 }
 
@@ -78,7 +78,8 @@ func FuzzOperationField(f *testing.F) {
 
 	f.Fuzz(func(t *testing.T, operationIndex uint8, value string) {
 		original := operations[int(operationIndex)%len(operations)]
-		for field := range loadContract(t).GetPayloadSchema(original["op"].(string)).Properties {
+		fields := slices.Sorted(maps.Keys(loadContract(t).GetPayloadSchema(original["op"].(string)).Properties))
+		for _, field := range append(fields, "unknownField") {
 			operation, payload := maps.Clone(original), maps.Clone(original["payload"].(object))
 			operation["id"], operation["payload"], payload["id"] = uuid.New(), payload, uuid.New()
 			payload[field] = convertToJSON(value)
