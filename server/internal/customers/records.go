@@ -14,5 +14,5 @@ import (
 func LoadCustomers(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.Customer, error) {
 	return database.QueryRecords[openapi.Customer](ctx, q, `
 		SELECT id, name, contacts, sites, is_archived, version
-		FROM customers WHERE company_id = $1 AND id = `+database.AnyIDSQL, actor.CompanyID, ids)
+		FROM customers WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`)`, actor.CompanyID, ids)
 }

@@ -12,9 +12,9 @@ import (
 	"wrenchline/server/internal/apperror"
 )
 
-// AnyIDSQL is ANY($2) for an array of ids. The subquery hides the array's length from the planner, which
-// would otherwise plan the statement anew for every short array, at several times the cost of running it.
-const AnyIDSQL = `ANY((SELECT $2::uuid[])::uuid[])`
+// IDArraySQL is the parameter $2 as an array of ids. The subquery hides the array's length from the planner,
+// which would otherwise plan the statement anew for every short array, at several times the cost of running it.
+const IDArraySQL = `(SELECT $2::uuid[])::uuid[]`
 
 // Querier is a pool or a transaction.
 type Querier interface {

@@ -64,7 +64,7 @@ func refreshMeters(ctx context.Context, tx *database.CompanyTx, machineIDs []uui
 	_, err := tx.Exec(ctx, `
 		UPDATE machines SET version = $3, last_meter_hours = latest.hours, last_reading_at = latest.taken_at,
 			average_daily_hours = CASE WHEN usage.daily_hours BETWEEN 0 AND 24 THEN usage.daily_hours END
-		FROM unnest($2::uuid[]) AS requested_id
+		FROM unnest(`+database.IDArraySQL+`) AS requested_id
 		LEFT JOIN LATERAL (
 			SELECT hours, taken_at FROM valid_readings WHERE company_id = $1 AND machine_id = requested_id
 			ORDER BY taken_at DESC, revision DESC, hours DESC LIMIT 1

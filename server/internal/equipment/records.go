@@ -19,7 +19,7 @@ const (
 // LoadMachines returns the machines with the given ids.
 func LoadMachines(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.Machine, error) {
 	return database.QueryRecords[openapi.Machine](ctx, q,
-		`SELECT `+machineColumns+` FROM machines WHERE company_id = $1 AND id = `+database.AnyIDSQL, actor.CompanyID, ids)
+		`SELECT `+machineColumns+` FROM machines WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`)`, actor.CompanyID, ids)
 }
 
 // LoadLatestReadings returns the 3 newest unvoided readings of each machine.
@@ -31,7 +31,7 @@ func LoadLatestReadings(
 ) ([]openapi.MeterReading, error) {
 	return database.QueryRecords[openapi.MeterReading](ctx, q, `
 		SELECT latest.*
-		FROM unnest($2::uuid[]) AS requested_id, LATERAL (
+		FROM unnest(`+database.IDArraySQL+`) AS requested_id, LATERAL (
 			SELECT `+readingColumns+` FROM meter_readings
 			WHERE company_id = $1 AND machine_id = requested_id AND NOT is_voided
 			ORDER BY taken_at DESC, revision DESC, hours DESC LIMIT 3

@@ -14,5 +14,5 @@ import (
 func LoadCatalogParts(ctx context.Context, q database.Querier, actor database.Actor, ids []uuid.UUID) ([]openapi.CatalogPart, error) {
 	return database.QueryRecords[openapi.CatalogPart](ctx, q, `
 		SELECT id, part_number, name, barcode, unit, is_fluid, is_archived, version
-		FROM catalog_parts WHERE company_id = $1 AND id = `+database.AnyIDSQL, actor.CompanyID, ids)
+		FROM catalog_parts WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`)`, actor.CompanyID, ids)
 }

@@ -52,7 +52,7 @@ func LoadCalls(ctx context.Context, q database.Querier, actor database.Actor, id
 		SELECT `+jobColumns+`, number, customer_name, customer_id, customer_site_id, customer_reference, complaint,
 			priority, site_note, due_at, is_machine_down, source_pm_job_id, hold_reason, findings,
 			damage_flag, damage_note, damage_reviewed, created_by
-		FROM jobs AS job WHERE company_id = $1 AND id = `+database.AnyIDSQL+` AND type = 'call'
+		FROM jobs AS job WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`) AND type = 'call'
 		ORDER BY created_at DESC, id DESC`, actor.CompanyID, ids)
 }
 
@@ -68,7 +68,7 @@ func LoadPmJobs(ctx context.Context, q database.Querier, actor database.Actor, i
 					'note', note, 'answeredBy', answered_by)
 				FROM checklist_items WHERE company_id = job.company_id AND job_id = job.id ORDER BY item_index
 			)) AS checklist
-		FROM jobs AS job WHERE company_id = $1 AND id = `+database.AnyIDSQL+` AND type = 'pm'
+		FROM jobs AS job WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`) AND type = 'pm'
 		ORDER BY created_at DESC, id DESC`, actor.CompanyID, ids)
 }
 
@@ -83,7 +83,7 @@ func FilterAccessibleJobs(
 	err = q.QueryRow(ctx, `
 		SELECT array_agg(id) FILTER (WHERE type = 'call'), array_agg(id) FILTER (WHERE type = 'pm')
 		FROM jobs
-		WHERE company_id = $1 AND id = `+database.AnyIDSQL+`
+		WHERE company_id = $1 AND id = ANY(`+database.IDArraySQL+`)
 			AND ($3 OR $4 IN (assignee_id, created_by) OR $4 = ANY(past_assignee_ids))`,
 		actor.CompanyID, ids, actor.IsDispatcher(), actor.UserID).Scan(&callIDs, &pmJobIDs)
 	return callIDs, pmJobIDs, err

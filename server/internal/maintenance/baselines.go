@@ -33,7 +33,7 @@ func refreshBaselines(ctx context.Context, tx *database.CompanyTx, machineIDs []
 				abs(extract(epoch FROM taken_at - source.baseline_at)), abs(revision - source.baseline_revision)
 			LIMIT 1
 		) AS baseline ON true
-		WHERE source.company_id = $1 AND source.machine_id = `+database.AnyIDSQL+` AND source.baseline_at IS NOT NULL AND NOT source.is_archived
+		WHERE source.company_id = $1 AND source.machine_id = ANY(`+database.IDArraySQL+`) AND source.baseline_at IS NOT NULL AND NOT source.is_archived
 			AND (source.last_done_hours, source.baseline_reading_id) IS DISTINCT FROM (baseline.current_meter_hours, baseline.id)
 			AND (schedule.company_id, schedule.id) = (source.company_id, source.id)
 		RETURNING schedule.id`, tx.CompanyID, machineIDs, tx.Revision)

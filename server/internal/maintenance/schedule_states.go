@@ -39,10 +39,12 @@ type scheduleStates []scheduleState
 
 // loadScheduleStates evaluates the due rule at the time of the operation.
 func loadScheduleStates(ctx context.Context, tx *database.CompanyTx, machineIDs ...uuid.UUID) (scheduleStates, error) {
+	// The subquery has the purpose of database.IDArraySQL.
+	const condition = `company_id = @companyID AND machine_id = ANY((SELECT @machineIDs::uuid[])::uuid[])`
 	return database.QueryRecords[scheduleState](ctx, tx, `
 		SELECT id, included_schedule_ids, is_archived, is_active, `+dueReasonSQL+` AS due_reason,
-			id IN (SELECT schedule_id FROM open_pm_job_schedules WHERE company_id = @companyID AND machine_id = ANY(@machineIDs)) AS is_covered
-		FROM pm_schedule_states WHERE company_id = @companyID AND machine_id = ANY(@machineIDs)`,
+			id IN (SELECT schedule_id FROM open_pm_job_schedules WHERE `+condition+`) AS is_covered
+		FROM pm_schedule_states WHERE `+condition,
 		pgx.NamedArgs{"companyID": tx.CompanyID, "machineIDs": machineIDs, "now": tx.Origin.PerformedAt})
 }
 

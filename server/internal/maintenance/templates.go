@@ -81,7 +81,7 @@ func restoreTemplates(ctx context.Context, tx *database.CompanyTx, machineIDs ..
 	templateIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
 		UPDATE pm_templates SET is_archived = false, version = $3
 		WHERE company_id = $1 AND is_archived
-			AND id IN (SELECT template_id FROM pm_schedule_states WHERE company_id = $1 AND machine_id = ANY($2) AND is_active)
+			AND id IN (SELECT template_id FROM pm_schedule_states WHERE company_id = $1 AND machine_id = ANY(`+database.IDArraySQL+`) AND is_active)
 		RETURNING id`, tx.CompanyID, machineIDs, tx.Revision)
 	tx.MarkAffected(database.Templates, templateIDs...)
 	return err

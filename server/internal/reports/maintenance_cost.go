@@ -33,7 +33,11 @@ func GetCostTrend(ctx context.Context, scope Scope, params openapi.GetCostTrendP
 
 // ListMachineCosts returns one page of the machines with a job closed in the range.
 func ListMachineCosts(ctx context.Context, scope Scope, params openapi.ListMachineCostsParams) (openapi.MachineCostPage, error) {
-	costsSQL := `SELECT machine_id, ` + costAggregates + ` FROM ` + jobCostsSQL + ` GROUP BY 1`
+	type countedCost struct {
+		database.CountedRow
+		openapi.MachineCost
+	}
+	costsSQL := `SELECT machine_id, count(*) OVER () AS total_count, ` + costAggregates + ` FROM ` + jobCostsSQL + ` GROUP BY 1`
 	// Meter hours are looked up for one page, unless the order depends on them.
 	pageSQL, sortColumn := addMeterHours(`TABLE page`), "total_cents"
 	switch openapi.GetValue(params.Sort) {
@@ -42,7 +46,7 @@ func ListMachineCosts(ctx context.Context, scope Scope, params openapi.ListMachi
 	case openapi.MachineCostSortCentsPerMeterHour:
 		costsSQL, pageSQL, sortColumn = addMeterHours(costsSQL+` ORDER BY 1`), `TABLE page`, "coalesce(cents_per_meter_hour, -1)"
 	}
-	items, totalCount, err := database.QueryPage[openapi.MachineCost](ctx, scope, database.PageQuery{
+	rows, totalCount, err := database.QueryPage[countedCost](ctx, scope, database.PageQuery{
 		SQL:  costsSQL,
 		Args: []any{scope.buildArgs(pgx.NamedArgs{"machineID": params.MachineID})},
 		DetailSQL: `
@@ -53,6 +57,10 @@ func ListMachineCosts(ctx context.Context, scope Scope, params openapi.ListMachi
 		Page:        params.Page,
 		PageSize:    params.PageSize,
 	})
+	items := make([]openapi.MachineCost, len(rows))
+	for index, row := range rows {
+		items[index] = row.MachineCost
+	}
 	return openapi.MachineCostPage{Items: items, TotalCount: totalCount}, err
 }
 
