@@ -1,7 +1,7 @@
 import { createStore, delMany, getMany, keys as getKeys, setMany } from 'idb-keyval';
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
+import type { BackingStorage } from '../standIns/memoryStorage';
 
-export function createIndexedDbStorage(databaseName: string): KeyValueStorage {
+export function createIndexedDbStorage(databaseName: string): BackingStorage {
   const store = createStore(databaseName, 'entries');
   return {
     getAllKeys: () => getKeys<string>(store),

@@ -1,13 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { PhotoFiles } from '../../src/services/PhotoFiles';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStorage, type BackingStorage } from './memoryStorage';
 
 export const JPEG_URI_PREFIX = 'data:image/jpeg;base64,';
 
 /** Stores each file as a data URI, which is also what the camera stand-ins yield. */
 export class FakePhotoFiles implements PhotoFiles {
-  constructor(private readonly backingStorage: KeyValueStorage = createMemoryStorage()) {}
+  constructor(private readonly backingStorage: BackingStorage = createMemoryStorage()) {}
 
   storeFile(temporaryUri: string, fileName: string): Promise<void> {
     return this.backingStorage.setMany({ [fileName]: temporaryUri });

@@ -8,7 +8,7 @@ const MAX_KEY_COUNT = 500;
 export class FakeStorage implements KeyValueStorage {
   /** Awaited before each read. A test replaces it to throw or to delay. */
   beforeRead: () => void | Promise<void> = () => {};
-  /** Awaited before each write or removal. A test replaces it to throw or to delay. */
+  /** Awaited before each write. A test replaces it to throw or to delay. */
   beforeWrite: (keys: string[]) => void | Promise<void> = () => {};
 
   constructor(private readonly backingStorage: KeyValueStorage = createMemoryStorage()) {}
@@ -35,12 +35,6 @@ export class FakeStorage implements KeyValueStorage {
     checkKeyCount(keys);
     await this.beforeWrite(keys);
     await this.backingStorage.setMany(entries);
-  }
-
-  async removeMany(keys: string[]): Promise<void> {
-    checkKeyCount(keys);
-    await this.beforeWrite(keys);
-    await this.backingStorage.removeMany(keys);
   }
 }
 

@@ -1,9 +1,8 @@
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { Tokens, TokenStore } from '../../src/services/TokenStore';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStorage, type BackingStorage } from './memoryStorage';
 
 export class FakeTokenStore implements TokenStore {
-  constructor(private readonly backingStorage: KeyValueStorage = createMemoryStorage()) {}
+  constructor(private readonly backingStorage: BackingStorage = createMemoryStorage()) {}
 
   async loadTokens(): Promise<Tokens | null> {
     const { tokens } = await this.backingStorage.getMany(['tokens']);

@@ -1,4 +1,3 @@
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import { FakePushGateway } from '../FakePushGateway';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBackgroundService } from './FakeBackgroundService';
@@ -9,7 +8,7 @@ import { FakeNetworkStatus } from './FakeNetworkStatus';
 import { FakePhotoFiles } from './FakePhotoFiles';
 import { FakeStorage } from './FakeStorage';
 import { FakeTokenStore } from './FakeTokenStore';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStorage, type BackingStorage } from './memoryStorage';
 
 /** Every service except the two components, so that plain Node can load it. */
 export interface FakeDevice {
@@ -27,7 +26,7 @@ export interface FakeDevice {
 }
 
 export function createFakeDevice(
-  createBackingStorage: (name: string) => KeyValueStorage = createMemoryStorage,
+  createBackingStorage: (name: string) => BackingStorage = createMemoryStorage,
 ): FakeDevice {
   const clock = new FakeClock();
   const localNotifications = new FakeLocalNotifications(clock);

@@ -1,6 +1,11 @@
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 
-export function createMemoryStorage(): KeyValueStorage {
+/** Holds a stand-in's data. */
+export interface BackingStorage extends KeyValueStorage {
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export function createMemoryStorage(): BackingStorage {
   const values = new Map<string, string>();
   return {
     getAllKeys: async () => [...values.keys()],

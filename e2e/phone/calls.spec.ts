@@ -1,13 +1,23 @@
 import { expect } from '@playwright/test';
 import { createCallFixture, fetchMachineCalls } from '../../dev/testing/callFixtures';
-import { createMachine, createTestShop, createUser } from '../../dev/testing/testShop';
-import { enterText, getButton, pressButton, selectOption, takePhoto, test } from '../support/phone';
+import { createCall, createMachine, createTestShop, createUser } from '../../dev/testing/testShop';
+import {
+  enterText,
+  getButton,
+  getNotificationBanner,
+  pressButton,
+  scanBarcode,
+  selectOption,
+  takePhoto,
+  test,
+} from '../support/phone';
 
 const FINDINGS = 'Replaced the holding valve.';
 
 async function submitNewCall(phone) {
   await pressButton(phone, 'New Call');
-  await enterText(phone, 'Unit number or serial', 'u-104');
+  await pressButton(phone, 'Scan label');
+  await scanBarcode(phone, 'u-104');
   await enterText(phone, 'Customer', 'Ridgeway Builders');
   await enterText(phone, 'Complaint', 'Boom drifts down under load.');
   await pressButton(phone, 'Technician: Unassigned');
@@ -103,6 +113,16 @@ test('a second technician finishes a call that was waiting for a part', async ({
     findings: FINDINGS,
     laborEntries: [{ userId: shop.technician.id }, { userId: colleague.id }],
   });
+});
+
+test('the notification of an assignment opens its call', async ({ openPhone }) => {
+  const shop = await createTestShop();
+  const phone = await openPhone(shop.technician);
+
+  await createCall(shop, await createMachine(shop));
+  await getNotificationBanner(phone).click();
+
+  await expect(phone.getByRole('heading', { name: 'Call 1' })).toBeVisible();
 });
 
 test('a customer signs a call', async ({ openPhone }) => {

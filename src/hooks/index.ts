@@ -1,5 +1,4 @@
 export type { JobPhoto, UploadState } from '../redux/photos/slice';
-export type { Connectivity, SyncMarker } from '../redux/status/selectors';
 export type { UnsyncedItem } from '../redux/status/unsyncedItems';
 export * from './account';
 export { useServices } from './context';

@@ -3,11 +3,17 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatDays } from '../domain/numbers';
 
 type DateValue = string | number | Date;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 1: 'Tomorrow' };
+
+/** Takes an ISO date or instant, and returns text such as `Mar 3, 2027`. */
+export function formatDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'PP');
+}
 
 export function formatTimeOfDay(instant: DateValue): string {
   return format(instant, 'h:mm a');

@@ -6,7 +6,7 @@ import type { PmSchedule } from '../../api/schema';
 import { formatInterval, formatNextDue, getNextDue } from '../../domain/nextDue';
 import { formatHours } from '../../domain/numbers';
 import { useCompanyDate, useMachine, useTemplate, useUser } from '../../hooks';
-import { formatDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/formatTime';
 import { MachineLabel } from '../jobs/MachineLabel';
 import { SyncMarker } from '../sync';
 import { AppText, Badge, Card, Divider, FieldGrid, IconLabel, WrapRow } from '../ui';

@@ -1,7 +1,7 @@
 import { useDialogs } from './modals/useDialogs';
 import { useRunAction } from './useRunAction';
 
-interface ConfirmedAction {
+export interface ConfirmedAction {
   title: string;
   message: string;
   confirmLabel: string;

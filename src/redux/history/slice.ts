@@ -5,7 +5,7 @@ import type { Collection } from '../../domain/records';
 import { signedOut } from '../actions';
 
 /** The pages of one machine's list that have been fetched. */
-export interface CachedPages<Item> {
+interface CachedPages<Item> {
   items: Item[];
   nextCursor: string | null;
   /** Server time in Unix milliseconds. */

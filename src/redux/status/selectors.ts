@@ -5,7 +5,7 @@ import { selectUnsentUploads } from '../photos/selectors';
 import type { PhotoUpload } from '../photos/slice';
 import type { RootState } from '../rootReducer';
 
-export type Connectivity = 'online' | 'offline' | 'unreachable';
+type Connectivity = 'online' | 'offline' | 'unreachable';
 export type SyncMarker = 'pending' | 'failed';
 
 export interface SyncStatus {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { JobLoader } from '../../components/jobs';
+import type { ScreenProps } from '../ScreenProps';
 import { CallDetail } from './components/CallDetail';
-import type { CallScreenProps } from './routes';
 
-export function CallDetailScreen({ route }: CallScreenProps<'CallDetail'>): ReactElement {
+export function CallDetailScreen({ route }: ScreenProps<'CallDetail'>): ReactElement {
   return (
     <JobLoader jobId={route.params.jobId}>
       {({ job, ...access }) => job.type === 'call' && <CallDetail job={job} {...access} />}

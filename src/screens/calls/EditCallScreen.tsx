@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { JobLoader } from '../../components/jobs';
+import type { ScreenProps } from '../ScreenProps';
 import { EditCallForm } from './components/EditCallForm';
-import type { CallScreenProps } from './routes';
 
-export function EditCallScreen({ route }: CallScreenProps<'EditCall'>): ReactElement {
+export function EditCallScreen({ route }: ScreenProps<'EditCall'>): ReactElement {
   return (
     <JobLoader jobId={route.params.jobId}>
       {({ job }) => job.type === 'call' && <EditCallForm call={job} />}

@@ -5,12 +5,12 @@ import { UNASSIGNED_OPTION, useTechnicianOptions } from '../../components/jobs';
 import { FormScreen, FormSection, FormSelectField } from '../../components/ui';
 import { lookUpMachines } from '../../domain/machineSearch';
 import { useCompany, useMachines, useSaveOperation } from '../../hooks';
+import type { ScreenProps } from '../ScreenProps';
 import { EMPTY_CALL_VALUES, getCallDetails, type CallValues } from './callForm';
 import { CallFields } from './components/CallFields';
 import { MachineLookupField } from './components/MachineLookupField';
-import type { CallScreenProps } from './routes';
 
-export function NewCallScreen({ route }: CallScreenProps<'NewCall'>): ReactElement {
+export function NewCallScreen({ route }: ScreenProps<'NewCall'>): ReactElement {
   const { machineId, sourcePmJobId, complaint = '' } = route.params ?? {};
   const company = useCompany();
   const machines = useMachines();

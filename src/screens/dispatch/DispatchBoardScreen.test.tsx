@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCallFixture } from '../../../dev/testing/callFixtures';
 import { enterText, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { renderCallDetail } from '../../../dev/testing/renderCallDetail';
 import { createCall, createMachine } from '../../../dev/testing/testShop';
 
 /** Call 1 is assigned and on U-104. Call 2 is unassigned and on U-221. */
@@ -54,4 +55,13 @@ test('marks an assignment that has not reached the technician’s phone', async 
   await renderBoard();
 
   expect(await screen.findByText('Has not reached the phone yet')).toBeOnTheScreen();
+});
+
+test('shows the dispatcher’s own running timer', async () => {
+  await renderCallDetail({ assigneeId: null }, 'dispatcher');
+  await pressButton('Start timer');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Call 1 · U-104')).toBeOnTheScreen();
 });

@@ -2,11 +2,11 @@ import Forklift from 'lucide-react-native/icons/forklift';
 import { useState, type ReactElement } from 'react';
 import { BackHeader, EmptyState, Screen, ScreenTabs, type Option } from '../../components/ui';
 import { useMachine, useRefresh } from '../../hooks';
+import type { ScreenProps } from '../ScreenProps';
 import { HistoryTab } from './components/HistoryTab';
 import { MachineStatusBadge } from './components/MachineStatusBadge';
 import { MeterTab } from './components/MeterTab';
 import { SchedulesTab } from './components/SchedulesTab';
-import type { EquipmentScreenProps } from './routes';
 
 type TabName = 'history' | 'meter' | 'schedules';
 
@@ -16,9 +16,7 @@ const TAB_OPTIONS: Option<TabName>[] = [
   { value: 'schedules', label: 'Schedules' },
 ];
 
-export function MachineDetailScreen({
-  route,
-}: EquipmentScreenProps<'MachineDetail'>): ReactElement {
+export function MachineDetailScreen({ route }: ScreenProps<'MachineDetail'>): ReactElement {
   const machine = useMachine(route.params.machineId);
   const { refreshRecords } = useRefresh();
   const [selectedTab, setSelectedTab] = useState<TabName>('history');

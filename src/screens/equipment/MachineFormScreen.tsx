@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { Button, FormScreen, useConfirmedAction } from '../../components/ui';
+import { FormScreen } from '../../components/ui';
 import { useCustomer, useMachines, useSaveOperation } from '../../hooks';
 import { getChangedFields } from '../../utils/getChangedFields';
+import type { ScreenProps } from '../ScreenProps';
 import { IdentityFields } from './components/IdentityFields';
 import { NameplateFields } from './components/NameplateFields';
 import {
@@ -14,15 +13,12 @@ import {
   getMachineValues,
   type MachineValues,
 } from './machineForm';
-import type { EquipmentScreenProps } from './routes';
 
-export function MachineFormScreen({ route }: EquipmentScreenProps<'MachineForm'>): ReactElement {
+export function MachineFormScreen({ route }: ScreenProps<'MachineForm'>): ReactElement {
   const { machineId, unitNumber = '' } = route.params;
-  const navigation = useNavigation();
   const machine = useMachines().find(({ id }) => id === machineId);
   const owner = useCustomer(machine?.ownerCustomerId ?? null);
   const saveOperation = useSaveOperation();
-  const runConfirmedAction = useConfirmedAction();
   const [initialValues] = useState(() =>
     machine ? getMachineValues(machine, owner) : { ...EMPTY_MACHINE_VALUES, unitNumber },
   );
@@ -39,19 +35,15 @@ export function MachineFormScreen({ route }: EquipmentScreenProps<'MachineForm'>
     }
   }
 
-  async function retireMachine(id: string): Promise<void> {
-    const isRetired = await runConfirmedAction({
-      title: `Retire ${initialValues.unitNumber}?`,
-      message:
-        'It gets no new calls or PM jobs. Its history stays, and you can return it to the fleet later.',
-      confirmLabel: 'Retire',
-      successMessage: 'Machine retired',
-      action: () => saveOperation('updateMachine', { machineId: id, status: 'retired' }),
-    });
-    if (isRetired) {
-      navigation.goBack();
-    }
-  }
+  const retireAction = {
+    label: 'Retire machine',
+    title: `Retire ${initialValues.unitNumber}?`,
+    message:
+      'It gets no new calls or PM jobs. Its history stays, and you can return it to the fleet later.',
+    confirmLabel: 'Retire',
+    successMessage: 'Machine retired',
+    action: () => saveOperation('updateMachine', { machineId: machineId!, status: 'retired' }),
+  };
 
   return (
     <FormScreen
@@ -60,17 +52,10 @@ export function MachineFormScreen({ route }: EquipmentScreenProps<'MachineForm'>
       submitLabel="Save machine"
       successMessage="Machine saved"
       onSubmit={saveMachine}
+      archiveAction={machine && machine.status !== 'retired' ? retireAction : undefined}
     >
       <IdentityFields form={form} machineId={machineId} />
       <NameplateFields form={form} />
-      {machine && machine.status !== 'retired' && (
-        <Button
-          label="Retire machine"
-          icon={Archive}
-          variant="destructive"
-          onPress={() => retireMachine(machine.id)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { JobLoader } from '../../components/jobs';
+import type { ScreenProps } from '../ScreenProps';
 import { JobLabor } from './components/JobLabor';
-import type { JobScreenProps } from './routes';
 
-export function JobLaborScreen({ route }: JobScreenProps<'JobLabor'>): ReactElement {
+export function JobLaborScreen({ route }: ScreenProps<'JobLabor'>): ReactElement {
   return (
     <JobLoader jobId={route.params.jobId}>{loadedJob => <JobLabor {...loadedJob} />}</JobLoader>
   );

@@ -12,10 +12,10 @@ import {
   ScrollBody,
   useOpenModal,
 } from '../../components/ui';
+import type { ScreenProps } from '../ScreenProps';
 import { PartUsageRow } from './components/PartUsageRow';
-import type { JobScreenProps } from './routes';
 
-export function JobPartsScreen({ route }: JobScreenProps<'JobParts'>): ReactElement {
+export function JobPartsScreen({ route }: ScreenProps<'JobParts'>): ReactElement {
   const openModal = useOpenModal();
 
   return (

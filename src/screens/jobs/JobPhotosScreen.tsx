@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { JobLoader } from '../../components/jobs';
+import type { ScreenProps } from '../ScreenProps';
 import { JobPhotos } from './components/JobPhotos';
-import type { JobScreenProps } from './routes';
 
-export function JobPhotosScreen({ route }: JobScreenProps<'JobPhotos'>): ReactElement {
+export function JobPhotosScreen({ route }: ScreenProps<'JobPhotos'>): ReactElement {
   return (
     <JobLoader jobId={route.params.jobId}>{loadedJob => <JobPhotos {...loadedJob} />}</JobLoader>
   );

@@ -1,33 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { UNASSIGNED_OPTION, useTechnicianOptions } from '../../components/jobs';
-import {
-  Button,
-  FormScreen,
-  FormSection,
-  FormSelectField,
-  useConfirmedAction,
-} from '../../components/ui';
+import { FormScreen, FormSection, FormSelectField } from '../../components/ui';
 import { useSaveOperation, useSchedules } from '../../hooks';
+import type { ScreenProps } from '../ScreenProps';
 import { BaselineFields } from './components/BaselineFields';
 import { IncludedSchedulesField } from './components/IncludedSchedulesField';
 import { IntervalFields } from './components/IntervalFields';
 import { TemplateField } from './components/TemplateField';
-import type { MaintenanceScreenProps } from './routes';
 import { getScheduleSettings, getScheduleValues, type ScheduleValues } from './scheduleForm';
 
-export function ScheduleFormScreen({
-  route,
-}: MaintenanceScreenProps<'ScheduleForm'>): ReactElement {
+export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>): ReactElement {
   const { machineId, scheduleId } = route.params;
-  const navigation = useNavigation();
   const schedules = useSchedules(machineId);
   const technicianOptions = useTechnicianOptions();
   const saveOperation = useSaveOperation();
-  const runConfirmedAction = useConfirmedAction();
   const [initialValues] = useState(() =>
     getScheduleValues(schedules.find(({ id }) => id === scheduleId)),
   );
@@ -43,19 +31,15 @@ export function ScheduleFormScreen({
       : saveOperation('createSchedule', { ...settings, id: generateUuid(), machineId });
   }
 
-  async function archiveSchedule(id: string): Promise<void> {
-    const isArchived = await runConfirmedAction({
-      title: 'Archive this schedule?',
-      message:
-        'It creates no more PM jobs, and a job that has not been started is cancelled. Its history stays.',
-      confirmLabel: 'Archive',
-      successMessage: 'Schedule archived',
-      action: () => saveOperation('archiveSchedule', { scheduleId: id }),
-    });
-    if (isArchived) {
-      navigation.goBack();
-    }
-  }
+  const archiveAction = {
+    label: 'Archive schedule',
+    title: 'Archive this schedule?',
+    message:
+      'It creates no more PM jobs, and a job that has not been started is cancelled. Its history stays.',
+    confirmLabel: 'Archive',
+    successMessage: 'Schedule archived',
+    action: () => saveOperation('archiveSchedule', { scheduleId: scheduleId! }),
+  };
 
   return (
     <FormScreen
@@ -64,6 +48,7 @@ export function ScheduleFormScreen({
       submitLabel="Save schedule"
       successMessage="Schedule saved"
       onSubmit={saveSchedule}
+      archiveAction={scheduleId ? archiveAction : undefined}
     >
       <FormSection>
         <TemplateField form={form} usedTemplateIds={usedTemplateIds} />
@@ -81,14 +66,6 @@ export function ScheduleFormScreen({
         scheduleId={scheduleId}
       />
       <BaselineFields control={form.control} isNewSchedule={!scheduleId} />
-      {scheduleId && (
-        <Button
-          label="Archive schedule"
-          icon={Archive}
-          variant="destructive"
-          onPress={() => archiveSchedule(scheduleId)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,34 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { fieldLimits } from '../../api/fieldLimits';
 import type { SaveTemplatePayload } from '../../api/schema';
-import {
-  Banner,
-  Button,
-  FormScreen,
-  FormSection,
-  FormTextField,
-  useConfirmedAction,
-} from '../../components/ui';
+import { Banner, FormScreen, FormSection, FormTextField } from '../../components/ui';
 import { useSaveOperation, useTemplate } from '../../hooks';
 import { formatCount } from '../../utils/formatCount';
+import type { ScreenProps } from '../ScreenProps';
 import { TemplateItemFields } from './components/TemplateItemFields';
-import type { MaintenanceScreenProps } from './routes';
 import { useTemplateUsage } from './useTemplateUsage';
 
-export function TemplateFormScreen({
-  route,
-}: MaintenanceScreenProps<'TemplateForm'>): ReactElement {
+export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>): ReactElement {
   const { templateId } = route.params;
-  const navigation = useNavigation();
   const [initialTemplate] = useState(useTemplate(templateId));
   const machineCount = useTemplateUsage()(templateId);
   const saveOperation = useSaveOperation();
-  const runConfirmedAction = useConfirmedAction();
   const form = useForm<SaveTemplatePayload>({
     defaultValues: {
       id: templateId,
@@ -47,18 +34,14 @@ export function TemplateFormScreen({
     });
   }
 
-  async function archiveTemplate(): Promise<void> {
-    const isArchived = await runConfirmedAction({
-      title: 'Archive this template?',
-      message: 'It can no longer be scheduled. Past PM jobs keep their checklists.',
-      confirmLabel: 'Archive',
-      successMessage: 'Template archived',
-      action: () => saveOperation('archiveTemplate', { templateId }),
-    });
-    if (isArchived) {
-      navigation.goBack();
-    }
-  }
+  const archiveAction = {
+    label: 'Archive template',
+    title: 'Archive this template?',
+    message: 'It can no longer be scheduled. Past PM jobs keep their checklists.',
+    confirmLabel: 'Archive',
+    successMessage: 'Template archived',
+    action: () => saveOperation('archiveTemplate', { templateId }),
+  };
 
   return (
     <FormScreen
@@ -67,6 +50,7 @@ export function TemplateFormScreen({
       submitLabel="Save template"
       successMessage="Template saved"
       onSubmit={saveTemplate}
+      archiveAction={initialTemplate && machineCount === 0 ? archiveAction : undefined}
     >
       {machineCount > 0 && (
         <Banner
@@ -87,14 +71,6 @@ export function TemplateFormScreen({
         />
       </FormSection>
       <TemplateItemFields control={form.control} />
-      {initialTemplate && machineCount === 0 && (
-        <Button
-          label="Archive template"
-          icon={Archive}
-          variant="destructive"
-          onPress={archiveTemplate}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,5 +1,3 @@
-import type { RouteProp } from '@react-navigation/native';
-
 export type MaintenanceRoutes = {
   PmDetail: { jobId: string };
   DueSoon: undefined;
@@ -9,7 +7,3 @@ export type MaintenanceRoutes = {
   /** With an unused `templateId` the form creates that template. */
   TemplateForm: { templateId: string };
 };
-
-export interface MaintenanceScreenProps<Name extends keyof MaintenanceRoutes> {
-  route: RouteProp<MaintenanceRoutes, Name>;
-}

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement } from 'react';
 
-export type ModalPresentation = 'sheet' | 'dialog' | 'fullScreen';
+type ModalPresentation = 'sheet' | 'dialog' | 'fullScreen';
 
 export interface ModalOptions {
   /** Defaults to `sheet`. */

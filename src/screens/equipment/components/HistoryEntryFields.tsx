@@ -4,7 +4,7 @@ import type { Job } from '../../../domain/jobs';
 import { formatHours } from '../../../domain/numbers';
 import { findJobReading } from '../../../domain/readings';
 import { useUser } from '../../../hooks';
-import { formatDate } from '../../../utils/formatDate';
+import { formatDate } from '../../../utils/formatTime';
 
 interface Props {
   job: Job;

@@ -5,7 +5,7 @@ import type { MeterReading } from '../../../api/schema';
 import { AppText, WrapRow } from '../../../components/ui';
 import { formatHours } from '../../../domain/numbers';
 import { theme } from '../../../theme';
-import { formatDate } from '../../../utils/formatDate';
+import { formatDate } from '../../../utils/formatTime';
 import { buildMeterPlot, type PlotPoint } from '../meterPlot';
 
 const LINE_WIDTH = 2.5;

@@ -8,7 +8,7 @@ import { formatHours } from '../../../domain/numbers';
 import { canVoidReading } from '../../../domain/readings';
 import { useCurrentUser, useUser } from '../../../hooks';
 import { theme } from '../../../theme';
-import { formatDate } from '../../../utils/formatDate';
+import { formatDate } from '../../../utils/formatTime';
 
 interface Props {
   reading: MeterReading;

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText, Banner } from '../../../components/ui';
 import { useUser } from '../../../hooks';
 import type { SummaryReportResult } from '../../../redux/reports/slice';
-import { formatDate } from '../../../utils/formatDate';
-import { formatDateTime } from '../../../utils/formatTime';
+import { formatDate, formatDateTime } from '../../../utils/formatTime';
 
 interface Props {
   result: SummaryReportResult;
