@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { addYears } from 'date-fns';
 import { createSchedule } from '../../../dev/testing/pmFixtures';
 import { pressButton, pressControl } from '../../../dev/testing/renderApp';
 import {
@@ -82,6 +84,18 @@ test('keeps the meter when an earlier reading arrives late', async () => {
   await screen.findByText('200 h');
 
   expect(await waitForMeter('300')).toBeOnTheScreen();
+});
+
+test('ranks a new reading above one from a clock that is a year ahead', async () => {
+  const { shop, machine, phone, syncShop } = await renderMeter({ meterHours: 100 });
+  const skewedReading = { id: randomUUID(), machineId: machine.id, hours: 200 };
+  await shop.dispatcher.applyOperation('recordReading', skewedReading, addYears(new Date(), 1));
+  await phone.syncRecords();
+
+  await addReading('201');
+  await waitForMeter('201');
+
+  expect((await syncShop()).machines).toMatchObject([{ lastMeterHours: 201 }]);
 });
 
 test('keeps the remaining hours when the meter is replaced', async () => {
