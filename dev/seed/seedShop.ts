@@ -44,5 +44,7 @@ export async function seedShop(serverUrl: string, databaseUrl: string): Promise<
   await seedOpenCalls(shop);
   await seedTruckStock(shop);
   await seedBilling(dispatcher, databaseUrl);
+  // The dispatch board shows when each phone last synced.
+  await Promise.all(shop.technicians.map(technician => technician.client.get('/sync')));
   return shop;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { createCall } from '../../dev/testing/testShop';
+import { subHours } from 'date-fns';
+import { createCall, createMachine } from '../../dev/testing/testShop';
 import { addPart, getSection, test } from '../support/jobs';
 import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
 
@@ -82,9 +83,46 @@ test('dragging a card to a column assigns the call', async ({ page, shop, machin
 test('the open board shows when a call has reached the phone', async ({ page, shop, machine }) => {
   const call = await createCall(shop, machine);
   await signInToOffice(page, shop.dispatcher, '/dispatch');
-  await expect(getCard(page, 'Marco Ortiz')).toContainText('Not on phone yet');
+  await expect(getCard(page, 'Marco Ortiz')).toContainText('Not on phone');
 
   await addPart(shop, call, 'Seal kit');
 
   await expect(getCard(page, 'Marco Ortiz')).toContainText('Reached phone');
+});
+
+test('an unknown machine is created without losing the call', async ({ page, shop }) => {
+  await signInToOffice(page, shop.dispatcher, '/dispatch');
+  await page.getByRole('button', { name: 'New call' }).click();
+  await page.getByLabel('Complaint').fill('Will not start');
+  await page.getByRole('combobox', { name: 'Machine' }).fill('U-900');
+
+  await page.getByRole('button', { name: 'Create machine' }).click();
+  await page.getByRole('button', { name: 'Save machine' }).click();
+
+  await expect(page.getByRole('combobox', { name: 'Machine' })).toHaveValue('U-900');
+  await expect(page.getByLabel('Complaint')).toHaveValue('Will not start');
+});
+
+test('a call on a customer’s machine starts with its owner', async ({ page, shop }) => {
+  const owner = { id: randomUUID(), name: 'Harbor Steel' };
+  await shop.dispatcher.applyOperation('saveCustomer', owner);
+  await createMachine(shop, { unitNumber: 'C-0001', ownerCustomerId: owner.id });
+  await signInToOffice(page, shop.dispatcher, '/dispatch');
+
+  const dialog = await openNewCallDialog(page, 'C-0001');
+
+  await expect(dialog.getByLabel('Customer')).toHaveValue('Harbor Steel');
+});
+
+test('a timer left on overnight shows its hours', async ({ page, shop, machine }) => {
+  const { id: jobId } = await createCall(shop, machine);
+  await shop.technician.applyOperation(
+    'startTimer',
+    { jobId, laborEntryId: randomUUID() },
+    subHours(new Date(), 17),
+  );
+
+  await signInToOffice(page, shop.dispatcher, '/dispatch');
+
+  await expect(getCard(page, 'Marco Ortiz')).toContainText('Timer on 17 h');
 });

@@ -91,3 +91,36 @@ for (const tab of ['catalog', 'reorder', 'locations']) {
     await expectNoAccessibilityViolations(page);
   });
 }
+
+test('a transfer to its own source is refused beside the destination', async ({ page }) => {
+  const { dispatcher, partPath } = await createStockedShop();
+  await signInToOffice(page, dispatcher, partPath);
+  await page.getByRole('button', { name: 'Transfer' }).click();
+  const destinationInput = page.getByPlaceholder('Choose a location');
+
+  await chooseOption(destinationInput, 'Shop');
+  await page.getByLabel('Quantity').fill('2');
+  await page.getByRole('button', { name: 'Move stock' }).click();
+
+  await expect(destinationInput).toHaveAccessibleDescription('Choose a different location.');
+});
+
+test('a delivery received from the reorder list takes the part off it', async ({ page }) => {
+  await signInToOffice(page, (await createStockedShop()).dispatcher, '/inventory?tab=reorder');
+
+  await page.getByRole('button', { name: 'Receive Hydraulic filter' }).click();
+  await page.getByLabel('Quantity received').fill('10');
+  await page.getByRole('button', { name: 'Add to stock' }).click();
+
+  await expect(page.getByText('Nothing to reorder')).toBeVisible();
+});
+
+test('a location is counted from its stock list', async ({ page }) => {
+  await signInToOffice(page, (await createStockedShop()).dispatcher, '/inventory?tab=locations');
+
+  await page.getByRole('button', { name: 'Count Hydraulic filter' }).click();
+  await page.getByLabel('Quantity counted').fill('3');
+  await page.getByRole('button', { name: 'Save count' }).click();
+
+  await expect(page.getByRole('cell', { name: '3', exact: true })).toBeVisible();
+});

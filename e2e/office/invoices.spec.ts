@@ -108,7 +108,7 @@ test('deleting a draft returns to Ready to bill', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete draft' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete draft' }).click();
 
-  await expect(page.getByRole('table', { name: 'Ready to bill' })).toContainText('Call #1');
+  await expect(page.getByRole('table', { name: 'Ready to bill' })).toContainText('Call 1');
 });
 
 test('the invoice list shows markup in a customer name as text', async ({ page }) => {
@@ -139,7 +139,7 @@ test('voiding an invoice returns its job to Ready to bill', async ({ page }) => 
   await page.getByRole('button', { name: 'Void invoice' }).click();
   await page.getByRole('link', { name: 'Ready to bill' }).click();
 
-  await expect(page.getByRole('row', { name: 'Call #1' })).toContainText('Invoice voided');
+  await expect(page.getByRole('row', { name: 'Call 1' })).toContainText('Invoice voided');
 });
 
 test('a credit note reduces the balance and has its own PDF', async ({ page }) => {
@@ -158,4 +158,15 @@ test('a credit note reduces the balance and has its own PDF', async ({ page }) =
     await readPdfText(await readDownload(page.getByRole('button', { name: 'PDF' }))),
   ).toContain('Late arrival');
   await expectNoAccessibilityViolations(page);
+});
+
+test('a draft warns until the company has an address', async ({ page }) => {
+  const invoiceId = await createDraft(shop, await createCompletedCall(shop));
+  await signInToOffice(page, shop.admin, `/invoices/${invoiceId}`);
+  const warning = page.getByText('no address to print');
+  await expect(warning).toBeVisible();
+
+  await shop.admin.client.patch('/company', { address: '4180 Foundry Road' });
+
+  await expect(warning).toBeHidden();
 });

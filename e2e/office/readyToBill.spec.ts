@@ -25,7 +25,7 @@ async function createDamageCall(customerName = shop.customer.name) {
 test('one click drafts an invoice from the recorded work', async ({ page }) => {
   await createCompletedCall(shop);
   await signInToOffice(page, shop.dispatcher, '/billing');
-  await expect(page.getByRole('row', { name: 'Call #1' })).toContainText('$120.00');
+  await expect(page.getByRole('row', { name: 'Call 1' })).toContainText('$120.00');
   await expectNoAccessibilityViolations(page);
 
   await page.getByRole('button', { name: 'Draft invoice' }).click();

@@ -119,7 +119,7 @@ test('the invoice line export keeps a formula in a customer name as text', async
   const content = await readDownload(section.getByRole('button', { name: 'Export CSV' }));
 
   expect(content.toString()).toContain(
-    `"'=HYPERLINK(""x"")",,Call #1,Labor,"Labor, Marco Ortiz",1,h,120,120,No,USD`,
+    `"'=HYPERLINK(""x"")",,Call 1,Labor,"Labor, Marco Ortiz",1,h,120,120,No,USD`,
   );
   await expectNoAccessibilityViolations(page);
 });

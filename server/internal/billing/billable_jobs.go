@@ -17,7 +17,7 @@ const (
 		OR (SELECT true FROM invoices WHERE company_id = billable.company_id AND job_id = billable.job_id LIMIT 1)
 		THEN 'customer' ELSE 'internal' END`
 	// JobTitleExpression reads the jobs row aliased job.
-	JobTitleExpression     = `CASE job.type WHEN 'call' THEN 'Call #' || job.number ELSE 'PM: ' || job.name END`
+	JobTitleExpression     = `CASE job.type WHEN 'call' THEN 'Call ' || job.number ELSE 'PM: ' || job.name END`
 	machineTitleExpression = `concat_ws(' · ', machine.unit_number, nullif(machine.description, ''),
 		nullif(btrim(machine.make || ' ' || machine.model), ''), 'Serial ' || nullif(machine.serial, ''))`
 

@@ -109,7 +109,7 @@ func TestCallReportHoldsTheWorkAndSignOffWithoutPrices(t *testing.T) {
 
 	text := readPDFText(t, shop, "/jobs/%s/report", shop.completeCall(jobID))
 
-	for _, expected := range []string{"Call #1", "Replaced the hose", "1 h 20 min", "Hydraulic", "Renée Côté", "Photos"} {
+	for _, expected := range []string{"Call 1", "Replaced the hose", "1 h 20 min", "Hydraulic", "Renée Côté", "Photos"} {
 		require.Contains(t, text, expected)
 	}
 	require.NotContains(t, text, "$")

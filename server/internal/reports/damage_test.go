@@ -62,5 +62,5 @@ func TestVoidedInvoiceLeavesTheDamageUnbilled(t *testing.T) {
 	page := getReport[openapi.DamageRecoveryPage](shop, "damage/calls", march+"&outcome=unbilled")
 
 	require.Equal(t, 1, page.TotalCount)
-	require.Equal(t, "Call #2", page.Items[0].JobTitle)
+	require.Equal(t, "Call 2", page.Items[0].JobTitle)
 }

@@ -54,7 +54,7 @@ func TestJobLaborHasRecordedAndBilledMinutes(t *testing.T) {
 	shop.issueInvoice(jobID, nil)
 
 	require.Equal(t, []openapi.JobLabor{{
-		JobID: jobID, JobTitle: "Call #1", UnitNumber: "U-104", CustomerName: "Harbor Paving", AssigneeName: shop.Technician.Name,
+		JobID: jobID, JobTitle: "Call 1", UnitNumber: "U-104", CustomerName: "Harbor Paving", AssigneeName: shop.Technician.Name,
 		RecordedMinutes: 60, BilledMinutes: 60, BilledCents: 120_00,
 	}}, getReport[openapi.JobLaborPage](shop, "labor/jobs", march+"&technicianId="+shop.Technician.ID.String()).Items)
 }

@@ -77,6 +77,6 @@ func TestRevenueEntriesAreThoseOfTheCustomer(t *testing.T) {
 
 	require.Equal(t, []openapi.RevenueEntry{{
 		EntryDate: "2026-03-02", Kind: openapi.LedgerEntryKindInvoice, Number: 1, InvoiceID: invoiceID,
-		JobTitle: "Call #1", CustomerName: "Harbor Paving", AmountCents: 120_00,
+		JobTitle: "Call 1", CustomerName: "Harbor Paving", AmountCents: 120_00,
 	}}, getReport[openapi.RevenueEntryPage](shop, "revenue/entries", march+"&customerId="+shop.customerID.String()).Items)
 }

@@ -64,6 +64,6 @@ func TestReportedCallsAreThoseOfTheTechnician(t *testing.T) {
 	page := getReport[openapi.ReportedCallPage](shop, "service/calls", march+"&technicianId="+shop.Technician.ID.String())
 
 	require.Equal(t, 1, page.TotalCount)
-	require.Equal(t, "Call #1", page.Items[0].JobTitle)
+	require.Equal(t, "Call 1", page.Items[0].JobTitle)
 	require.Equal(t, 60.0, *page.Items[0].TurnaroundMinutes)
 }

@@ -2,7 +2,7 @@ import { useSearchParams } from 'react-router';
 
 interface UrlParams {
   getParam(name: string): string | null;
-  /** Returns a link to this page with other values, which the Back button undoes. */
+  /** Returns a link to this page with other values, and with every list on its first page. */
   buildLink(values: Record<string, string>): string;
   /** Replaces the current history entry. A null or empty value removes its parameter. */
   setParams(values: Record<string, string | null>): void;
@@ -29,7 +29,10 @@ export function useUrlParams(prefix = ''): UrlParams {
 
   return {
     getParam: name => searchParams.get(prefix + name),
-    buildLink: values => `?${mergeParams(searchParams, values)}`,
+    buildLink(values) {
+      const entries = [...mergeParams(searchParams, values)];
+      return `?${new URLSearchParams(entries.filter(([name]) => !name.endsWith('page')))}`;
+    },
     setParams(values) {
       // searchParams lags behind the address bar until the next render.
       const nextParams = mergeParams(window.location.search, values);

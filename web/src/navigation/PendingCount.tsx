@@ -4,14 +4,14 @@ import { useApiQuery } from '../hooks';
 
 const MAX_SHOWN_COUNT = 99;
 
-export type InboxPath = '/damage-reports' | '/job-reviews';
-
-interface Props {
-  path: InboxPath;
+/** A list whose rows wait for the office. */
+export interface PendingList {
+  path: '/damage-reports' | '/job-reviews' | '/users';
+  query?: object;
 }
 
-export function PendingCount({ path }: Props): ReactNode {
-  const count = useApiQuery(path, { query: { pageSize: 1 } }).data?.totalCount ?? 0;
+export function PendingCount({ path, query }: PendingList): ReactNode {
+  const count = useApiQuery(path, { query: { ...query, pageSize: 1 } }).data?.totalCount ?? 0;
 
   return (
     count > 0 && (

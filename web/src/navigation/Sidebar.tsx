@@ -33,7 +33,7 @@ export function Sidebar(): ReactNode {
                 <NavLink key={link.path} to={link.path} className={classes.link}>
                   <link.icon size={17} />
                   {link.label}
-                  {link.inboxPath && <PendingCount path={link.inboxPath} />}
+                  {link.pendingList && <PendingCount {...link.pendingList} />}
                 </NavLink>
               ))}
           </div>

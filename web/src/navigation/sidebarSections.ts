@@ -19,7 +19,7 @@ import {
   UserX,
   type LucideIcon,
 } from 'lucide-react';
-import type { InboxPath } from './PendingCount';
+import type { PendingList } from './PendingCount';
 
 interface SidebarSection {
   title: string;
@@ -28,7 +28,7 @@ interface SidebarSection {
     path: string;
     icon: LucideIcon;
     isAdminOnly?: boolean;
-    inboxPath?: InboxPath;
+    pendingList?: PendingList;
   }[];
 }
 
@@ -38,8 +38,13 @@ export const SIDEBAR_SECTIONS: SidebarSection[] = [
     links: [
       { label: 'Dispatch', path: '/dispatch', icon: SquareKanban },
       { label: 'Jobs', path: '/jobs', icon: ClipboardList },
-      { label: 'Damage', path: '/damage', icon: TriangleAlert, inboxPath: '/damage-reports' },
-      { label: 'Review', path: '/review', icon: Inbox, inboxPath: '/job-reviews' },
+      {
+        label: 'Damage',
+        path: '/damage',
+        icon: TriangleAlert,
+        pendingList: { path: '/damage-reports' },
+      },
+      { label: 'Review', path: '/review', icon: Inbox, pendingList: { path: '/job-reviews' } },
       { label: 'Customers', path: '/customers', icon: Building2 },
     ],
   },
@@ -67,7 +72,13 @@ export const SIDEBAR_SECTIONS: SidebarSection[] = [
       { label: 'Reports', path: '/reports', icon: ChartColumn },
       { label: 'Import', path: '/import', icon: Upload },
       { label: 'Accounts', path: '/accounts', icon: Users, isAdminOnly: true },
-      { label: 'Deletion requests', path: '/deletion-requests', icon: UserX, isAdminOnly: true },
+      {
+        label: 'Data deletion',
+        path: '/deletion-requests',
+        icon: UserX,
+        isAdminOnly: true,
+        pendingList: { path: '/users', query: { hasDeletionRequest: true } },
+      },
       { label: 'Settings', path: '/settings', icon: Settings, isAdminOnly: true },
     ],
   },

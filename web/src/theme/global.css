@@ -48,3 +48,8 @@ body {
 .mantine-Tabs-tab {
   font-weight: 700;
 }
+
+/* Color alone does not mark a link inside a sentence. */
+[role='alert'] a {
+  text-decoration: underline;
+}

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 import { getApiError } from '../../../../src/api/errors';
 import type { PasswordLinkAccount, PasswordLinkRedemption } from '../../../../src/api/schema';
-import { QueryView, SignedOutLayout } from '../../components';
+import { EmailAddress, QueryView, SignedOutLayout } from '../../components';
 import { describeError } from '../../errors/describeError';
 import { useSession } from '../../hooks';
-import { EmailAddress } from './components/EmailAddress';
 import { SetPasswordForm } from './components/SetPasswordForm';
 
 export function SetPasswordScreen(): ReactNode {

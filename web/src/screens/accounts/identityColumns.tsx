@@ -1,7 +1,7 @@
 import type { Account } from '../../../../src/api/schema';
 import { ROLE_LABELS } from '../../../../src/domain/labels';
 import type { Column } from '../../components';
-import { EmailAddress } from './components/EmailAddress';
+import { EmailAddress } from '../../components';
 
 export const IDENTITY_COLUMNS: Column<Account>[] = [
   {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import {
   DateRangeInputs,
+  DialogButton,
   DownloadButton,
   Page,
   QueryView,
@@ -12,7 +13,6 @@ import {
 import { useApiQuery, useCompany, useDateParam } from '../../hooks';
 import { AgingSummary } from './components/AgingSummary';
 import { AmountSummary } from './components/AmountSummary';
-import { DialogButton } from './components/DialogButton';
 import { LedgerTable } from './components/LedgerTable';
 import { PaymentDialog } from './components/PaymentDialog';
 

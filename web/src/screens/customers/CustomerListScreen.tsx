@@ -1,10 +1,15 @@
-import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { Building2, Plus, Upload } from 'lucide-react';
+import { Building2, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import type { CustomerDetail } from '../../../../src/api/schema';
-import { DataTable, Page, type Column, type Filter } from '../../components';
+import {
+  DataTable,
+  DialogButton,
+  ImportButton,
+  Page,
+  type Column,
+  type Filter,
+} from '../../components';
 import { useCompany } from '../../hooks';
 import { CustomerDialog } from './components/CustomerDialog';
 import { formatPaymentTerms } from './paymentTerms';
@@ -24,24 +29,18 @@ const FILTERS: Filter[] = [
 export function CustomerListScreen(): ReactNode {
   const company = useCompany();
   const navigate = useNavigate();
-  const [isCreating, createDialog] = useDisclosure();
 
   return (
     <Page
       title="Customers"
       actions={
         <>
-          <Button
-            component={Link}
-            to="/import?kind=customers"
-            variant="default"
-            leftSection={<Upload size={16} />}
-          >
-            Import
-          </Button>
-          <Button leftSection={<Plus size={16} />} onClick={createDialog.open}>
-            New customer
-          </Button>
+          <ImportButton kind="customers" />
+          <DialogButton label="New customer" variant="filled" leftSection={<Plus size={16} />}>
+            {onClose => (
+              <CustomerDialog onSaved={id => navigate(`/customers/${id}`)} onClose={onClose} />
+            )}
+          </DialogButton>
         </>
       }
     >
@@ -59,9 +58,6 @@ export function CustomerListScreen(): ReactNode {
           description: 'Add a customer, or import your list from a spreadsheet.',
         }}
       />
-      {isCreating && (
-        <CustomerDialog onSaved={id => navigate(`/customers/${id}`)} onClose={createDialog.close} />
-      )}
     </Page>
   );
 }

@@ -1,13 +1,13 @@
-import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { Forklift, Plus, Upload } from 'lucide-react';
+import { Forklift, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import type { MachineListItem } from '../../../../src/api/schema';
 import { MACHINE_STATUS_LABELS } from '../../../../src/domain/labels';
 import {
   CustomerPicker,
   DataTable,
+  DialogButton,
+  ImportButton,
   MachineStatusBadge,
   Page,
   type Column,
@@ -54,7 +54,6 @@ const COLUMNS: Column<MachineListItem>[] = [
 export function MachineListScreen(): ReactNode {
   const navigate = useNavigate();
   const { getParam } = useUrlParams();
-  const [isCreating, createDialog] = useDisclosure();
 
   return (
     <Page
@@ -62,17 +61,12 @@ export function MachineListScreen(): ReactNode {
       subtitle="Select machines to add a PM schedule or print labels."
       actions={
         <>
-          <Button
-            component={Link}
-            to="/import?kind=machines"
-            variant="default"
-            leftSection={<Upload size={16} />}
-          >
-            Import
-          </Button>
-          <Button leftSection={<Plus size={16} />} onClick={createDialog.open}>
-            New machine
-          </Button>
+          <ImportButton kind="machines" />
+          <DialogButton label="New machine" variant="filled" leftSection={<Plus size={16} />}>
+            {onClose => (
+              <MachineDialog onCreated={id => navigate(`/machines/${id}`)} onClose={onClose} />
+            )}
+          </DialogButton>
         </>
       }
     >
@@ -95,9 +89,6 @@ export function MachineListScreen(): ReactNode {
           description: 'Add a machine, or import your fleet from a spreadsheet.',
         }}
       />
-      {isCreating && (
-        <MachineDialog onCreated={id => navigate(`/machines/${id}`)} onClose={createDialog.close} />
-      )}
     </Page>
   );
 }

@@ -1,9 +1,8 @@
-import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import { ListChecks, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { TemplateListItem } from '../../../../src/api/schema';
-import { DataTable, Page, type Column } from '../../components';
+import { DataTable, DialogButton, Page, type Column } from '../../components';
 import { TemplateActions } from './components/TemplateActions';
 import { TemplateDialog } from './components/TemplateDialog';
 
@@ -40,16 +39,14 @@ const COLUMNS: Column<TemplateListItem>[] = [
 ];
 
 export function TemplateListScreen(): ReactNode {
-  const [isCreating, createDialog] = useDisclosure();
-
   return (
     <Page
       title="PM templates"
       subtitle="The checklist that a technician works through for each type of service."
       actions={
-        <Button leftSection={<Plus size={16} />} onClick={createDialog.open}>
-          New template
-        </Button>
+        <DialogButton label="New template" variant="filled" leftSection={<Plus size={16} />}>
+          {onClose => <TemplateDialog onClose={onClose} />}
+        </DialogButton>
       }
     >
       <DataTable
@@ -64,7 +61,6 @@ export function TemplateListScreen(): ReactNode {
           description: 'Create one for each type of service, then schedule it on your machines.',
         }}
       />
-      {isCreating && <TemplateDialog onClose={createDialog.close} />}
     </Page>
   );
 }

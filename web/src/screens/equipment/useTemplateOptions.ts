@@ -2,7 +2,8 @@ import type { ComboboxItem } from '@mantine/core';
 import { MAX_PAGE_SIZE } from '../../api/requests';
 import { useApiQuery } from '../../hooks';
 
-export function useTemplateOptions(): ComboboxItem[] {
+/** Returns undefined until the templates have loaded. */
+export function useTemplateOptions(): ComboboxItem[] | undefined {
   const { data } = useApiQuery('/templates', { query: { pageSize: MAX_PAGE_SIZE } });
-  return data?.items.map(template => ({ value: template.id, label: template.name })) ?? [];
+  return data?.items.map(template => ({ value: template.id, label: template.name }));
 }

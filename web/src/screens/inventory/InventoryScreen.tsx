@@ -1,9 +1,8 @@
-import { Button, Tabs } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { Plus, Upload } from 'lucide-react';
+import { Tabs } from '@mantine/core';
+import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, useNavigate, useSearchParams } from 'react-router';
-import { Page } from '../../components';
+import { useNavigate, useSearchParams } from 'react-router';
+import { DialogButton, ImportButton, Page } from '../../components';
 import { CatalogTable } from './components/CatalogTable';
 import { LocationStockTable } from './components/LocationStockTable';
 import { PartDialog } from './components/PartDialog';
@@ -11,24 +10,18 @@ import { PartDialog } from './components/PartDialog';
 export function InventoryScreen(): ReactNode {
   const navigate = useNavigate();
   const [searchParams, setSearchParams] = useSearchParams();
-  const [isCreating, createDialog] = useDisclosure();
 
   return (
     <Page
       title="Inventory"
       actions={
         <>
-          <Button
-            component={Link}
-            to="/import?kind=parts"
-            variant="default"
-            leftSection={<Upload size={16} />}
-          >
-            Import
-          </Button>
-          <Button leftSection={<Plus size={16} />} onClick={createDialog.open}>
-            New part
-          </Button>
+          <ImportButton kind="parts" />
+          <DialogButton label="New part" variant="filled" leftSection={<Plus size={16} />}>
+            {onClose => (
+              <PartDialog onSaved={id => navigate(`/inventory/${id}`)} onClose={onClose} />
+            )}
+          </DialogButton>
         </>
       }
     >
@@ -52,9 +45,6 @@ export function InventoryScreen(): ReactNode {
           <LocationStockTable />
         </Tabs.Panel>
       </Tabs>
-      {isCreating && (
-        <PartDialog onSaved={id => navigate(`/inventory/${id}`)} onClose={createDialog.close} />
-      )}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
-import { ActionIcon, Menu } from '@mantine/core';
-import { Ellipsis } from 'lucide-react';
-import { useRef, type ReactNode } from 'react';
+import { Menu } from '@mantine/core';
+import { type ReactNode } from 'react';
 import type { Account } from '../../../../../src/api/schema';
+import { ActionMenu } from '../../../components';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 import type { AccountAction, AccountDialog } from '../useAccountDialog';
 import { useAccountUpdate } from '../useAccountUpdate';
@@ -12,12 +12,9 @@ interface Props {
 }
 
 export function AccountMenu({ account, onOpenDialog }: Props): ReactNode {
-  const buttonRef = useRef<HTMLButtonElement>(null);
   const updateAccount = useAccountUpdate(account.id);
 
   function startAction(kind: AccountAction): void {
-    // A dialog returns focus to the element that had it, and the menu item is gone by then.
-    buttonRef.current?.focus();
     onOpenDialog({ kind, account });
   }
 
@@ -28,42 +25,30 @@ export function AccountMenu({ account, onOpenDialog }: Props): ReactNode {
   }
 
   return (
-    <Menu position="bottom-end">
-      <Menu.Target>
-        <ActionIcon
-          ref={buttonRef}
-          variant="subtle"
-          color="gray"
-          aria-label={`Actions for ${account.name}`}
-        >
-          <Ellipsis size={18} />
-        </ActionIcon>
-      </Menu.Target>
-      <Menu.Dropdown>
-        <Menu.Item onClick={() => startAction('edit')}>Edit details and role</Menu.Item>
-        {account.openJobCount > 0 && (
-          <Menu.Item onClick={() => startAction('reassign')}>Reassign open work</Menu.Item>
-        )}
-        {account.active ? (
-          <>
-            <Menu.Item onClick={() => startAction('issueLink')}>
-              {account.hasPassword ? 'Reset password' : 'Invite again'}
-            </Menu.Item>
-            <Menu.Divider />
-            <Menu.Item color="red" onClick={() => startAction('disable')}>
-              Disable account
-            </Menu.Item>
-          </>
-        ) : (
-          <>
-            <Menu.Item onClick={enableAccount}>Enable account</Menu.Item>
-            <Menu.Divider />
-            <Menu.Item color="red" onClick={() => startAction('delete')}>
-              Delete personal data
-            </Menu.Item>
-          </>
-        )}
-      </Menu.Dropdown>
-    </Menu>
+    <ActionMenu label={`Actions for ${account.name}`}>
+      <Menu.Item onClick={() => startAction('edit')}>Edit details and role</Menu.Item>
+      {account.openJobCount > 0 && (
+        <Menu.Item onClick={() => startAction('reassign')}>Reassign open work</Menu.Item>
+      )}
+      {account.active ? (
+        <>
+          <Menu.Item onClick={() => startAction('issueLink')}>
+            {account.hasPassword ? 'Reset password' : 'Invite again'}
+          </Menu.Item>
+          <Menu.Divider />
+          <Menu.Item color="red" onClick={() => startAction('disable')}>
+            Disable account
+          </Menu.Item>
+        </>
+      ) : (
+        <>
+          <Menu.Item onClick={enableAccount}>Enable account</Menu.Item>
+          <Menu.Divider />
+          <Menu.Item color="red" onClick={() => startAction('delete')}>
+            Delete personal data
+          </Menu.Item>
+        </>
+      )}
+    </ActionMenu>
   );
 }

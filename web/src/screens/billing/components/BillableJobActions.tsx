@@ -1,8 +1,8 @@
-import { ActionIcon, Button, Group, Menu } from '@mantine/core';
-import { Ellipsis } from 'lucide-react';
+import { Button, Group, Menu } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import type { BillableJob, BillingType } from '../../../../../src/api/schema';
+import { ActionMenu } from '../../../components';
 import { useNewId, useOperation } from '../../../hooks';
 import { needsCustomer } from '../draftValues';
 import { DraftDialog } from './DraftDialog';
@@ -52,20 +52,13 @@ export function BillableJobActions({ job }: Props): ReactNode {
       >
         {actionLabels[job.defaultBillingType]}
       </Button>
-      <Menu position="bottom-end">
-        <Menu.Target>
-          <ActionIcon variant="subtle" aria-label={`Other billing choices for ${job.jobTitle}`}>
-            <Ellipsis size={16} />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          {otherTypes.map(billingType => (
-            <Menu.Item key={billingType} onClick={() => chooseBillingType(billingType)}>
-              {actionLabels[billingType]}
-            </Menu.Item>
-          ))}
-        </Menu.Dropdown>
-      </Menu>
+      <ActionMenu label={`Other billing choices for ${job.jobTitle}`}>
+        {otherTypes.map(billingType => (
+          <Menu.Item key={billingType} onClick={() => chooseBillingType(billingType)}>
+            {actionLabels[billingType]}
+          </Menu.Item>
+        ))}
+      </ActionMenu>
       {dialogType === 'customer' && (
         <DraftDialog job={job} invoiceId={invoiceId} onDrafted={openDraft} onClose={closeDialog} />
       )}

@@ -1,10 +1,9 @@
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { QueryView, Section } from '../../../components';
+import { DialogButton, QueryView, Section } from '../../../components';
 import { useApiQuery } from '../../../hooks';
 import { AmountSummary } from './AmountSummary';
-import { DialogButton } from './DialogButton';
 import { InvoiceTable } from './InvoiceTable';
 import { PaymentDialog } from './PaymentDialog';
 

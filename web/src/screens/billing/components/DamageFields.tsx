@@ -24,7 +24,10 @@ export function DamageFields({ job, form }: Props): ReactNode {
           { label: 'Flagged damage', value: job.damageNote, isFullWidth: true },
           {
             label: 'Labor and parts',
-            value: unbilledWork && `${unbilledWork} · about ${formatMoney(job.estimatedCents)}`,
+            value:
+              job.estimatedCents > 0
+                ? `${unbilledWork} · about ${formatMoney(job.estimatedCents)}`
+                : unbilledWork,
             isFullWidth: true,
           },
         ]}

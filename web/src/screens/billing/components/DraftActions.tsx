@@ -2,9 +2,8 @@ import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import type { Invoice } from '../../../../../src/api/schema';
-import { ConfirmationDialog, DownloadButton } from '../../../components';
+import { ConfirmationDialog, DialogButton, DownloadButton } from '../../../components';
 import { useFormatters, useOperation } from '../../../hooks';
-import { DialogButton } from './DialogButton';
 
 interface Props {
   draft: Invoice;

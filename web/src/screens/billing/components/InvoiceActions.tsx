@@ -1,10 +1,9 @@
 import { Mail } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Invoice } from '../../../../../src/api/schema';
-import { DownloadButton } from '../../../components';
+import { DialogButton, DownloadButton } from '../../../components';
 import { useOperation } from '../../../hooks';
 import { CreditNoteDialog } from './CreditNoteDialog';
-import { DialogButton } from './DialogButton';
 import { EmailDialog } from './EmailDialog';
 import { PaymentDialog } from './PaymentDialog';
 import { VoidDialog } from './VoidDialog';

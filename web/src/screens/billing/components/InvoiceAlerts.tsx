@@ -7,6 +7,7 @@ import { formatCount } from '../../../utils/formatters';
 import { formatUnbilledWork } from '../labels';
 import { AvailableCreditAlert } from './AvailableCreditAlert';
 import { BillableJobActions } from './BillableJobActions';
+import { MissingAddressAlert } from './MissingAddressAlert';
 
 interface Props {
   invoice: Invoice;
@@ -27,6 +28,7 @@ export function InvoiceAlerts({ invoice }: Props): ReactNode {
   }
   return (
     <>
+      {invoice.status === 'draft' && <MissingAddressAlert />}
       {unpricedLineCount > 0 && (
         <Alert {...warningProps}>
           Set a price on {formatCount(unpricedLineCount, 'line')} before issuing this invoice.

@@ -1,11 +1,10 @@
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Invoice } from '../../../../../src/api/schema';
-import { FieldGrid, RecordLink, Section } from '../../../components';
+import { DialogButton, FieldGrid, RecordLink, Section } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { formatCount } from '../../../utils/formatters';
 import { formatPaymentTerms } from '../../customers/paymentTerms';
-import { DialogButton } from './DialogButton';
 import { DraftDetailsDialog } from './DraftDetailsDialog';
 
 interface Props {

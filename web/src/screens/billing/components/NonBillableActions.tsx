@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BillableJob, NonBillableType } from '../../../../../src/api/schema';
-import { DialogButton } from './DialogButton';
+import { DialogButton } from '../../../components';
 import { NonBillableDialog } from './NonBillableDialog';
 
 const BILLING_TYPES: NonBillableType[] = ['internal', 'warranty'];

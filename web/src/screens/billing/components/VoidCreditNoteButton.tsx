@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { DialogButton } from '../../../components';
 import { useOperation } from '../../../hooks';
-import { DialogButton } from './DialogButton';
 import { VoidDialog } from './VoidDialog';
 
 interface Props {
@@ -11,7 +11,7 @@ export function VoidCreditNoteButton({ creditNoteId }: Props): ReactNode {
   const voidCreditNote = useOperation('voidCreditNote');
 
   return (
-    <DialogButton label="Void…" size="compact-sm">
+    <DialogButton label="Void" size="compact-sm">
       {onClose => (
         <VoidDialog
           documentName="credit note"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CustomerDetail } from '../../../../../src/api/schema';
-import { FieldGrid, Section } from '../../../components';
+import { EmailAddress, FieldGrid, Section } from '../../../components';
 import { useCompany } from '../../../hooks';
 import { formatPaymentTerms } from '../paymentTerms';
 
@@ -20,7 +20,10 @@ export function BillingSection({ customer }: Props): ReactNode {
       <FieldGrid
         fields={[
           { label: 'Billing address', value: customer.billingAddress },
-          { label: 'Billing email', value: customer.billingEmail },
+          {
+            label: 'Billing email',
+            value: customer.billingEmail && <EmailAddress email={customer.billingEmail} />,
+          },
           { label: 'Terms', value: terms },
           { label: 'Tax', value: customer.isTaxExempt ? 'Exempt' : 'Charged' },
         ]}

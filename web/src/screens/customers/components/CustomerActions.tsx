@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { CustomerDetail } from '../../../../../src/api/schema';
+import { DialogButton } from '../../../components';
 import { useOperation } from '../../../hooks';
 import { NewCallButton } from '../../dispatch/components/NewCallButton';
 import { CustomerDialog } from './CustomerDialog';
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function CustomerActions({ customer }: Props): ReactNode {
-  const [isEditing, editDialog] = useDisclosure();
   const archiveCustomer = useOperation('archiveCustomer');
 
   function toggleArchived(): void {
@@ -31,13 +30,12 @@ export function CustomerActions({ customer }: Props): ReactNode {
       <Button variant="default" loading={archiveCustomer.isPending} onClick={toggleArchived}>
         {customer.isArchived ? 'Restore' : 'Archive'}
       </Button>
-      <Button variant="default" leftSection={<Pencil size={16} />} onClick={editDialog.open}>
-        Edit
-      </Button>
+      <DialogButton label="Edit" leftSection={<Pencil size={16} />}>
+        {onClose => <CustomerDialog customer={customer} onClose={onClose} />}
+      </DialogButton>
       {!customer.isArchived && (
         <NewCallButton initialValues={{ customerId: customer.id, customerName: customer.name }} />
       )}
-      {isEditing && <CustomerDialog customer={customer} onClose={editDialog.close} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { Button, type ButtonProps } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { type ButtonProps } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { DialogButton } from '../../../components';
 import type { CallValues } from '../callValues';
 import { NewCallDialog } from './dialogs/NewCallDialog';
 
@@ -11,15 +11,14 @@ interface Props {
   initialValues?: Partial<CallValues>;
 }
 
-export function NewCallButton({ label = 'New call', variant, initialValues }: Props): ReactNode {
-  const [isOpen, dialog] = useDisclosure();
-
+export function NewCallButton({
+  label = 'New call',
+  variant = 'filled',
+  initialValues,
+}: Props): ReactNode {
   return (
-    <>
-      <Button variant={variant} leftSection={<Plus size={16} />} onClick={dialog.open}>
-        {label}
-      </Button>
-      {isOpen && <NewCallDialog initialValues={initialValues} onClose={dialog.close} />}
-    </>
+    <DialogButton label={label} variant={variant} leftSection={<Plus size={16} />}>
+      {onClose => <NewCallDialog initialValues={initialValues} onClose={onClose} />}
+    </DialogButton>
   );
 }

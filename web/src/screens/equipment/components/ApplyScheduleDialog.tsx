@@ -15,7 +15,7 @@ interface Props {
 
 export function ApplyScheduleDialog({ machineIds, onClose }: Props): ReactNode {
   const applySchedule = useOperation('applySchedule');
-  const templateOptions = useTemplateOptions();
+  const templateOptions = useTemplateOptions() ?? [];
   const form = useForm<ScheduleValues>({
     initialValues: {
       templateId: null,

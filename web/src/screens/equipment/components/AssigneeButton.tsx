@@ -1,8 +1,7 @@
-import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { UserPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { ScheduleOverview } from '../../../../../src/api/schema';
+import { DialogButton } from '../../../components';
 import { AssignServiceDialog } from './AssignServiceDialog';
 
 interface Props {
@@ -10,29 +9,20 @@ interface Props {
 }
 
 export function AssigneeButton({ overview }: Props): ReactNode {
-  const [isAssigning, dialog] = useDisclosure();
   const { assigneeName, templateName, unitNumber } = overview;
   const service = `${templateName} on ${unitNumber}`;
 
   return (
-    <>
-      <Button
-        variant="default"
-        size="compact-sm"
-        maw={170}
-        leftSection={!assigneeName && <UserPlus size={14} />}
-        aria-label={assigneeName ? `${assigneeName}: reassign ${service}` : `Assign ${service}`}
-        onClick={dialog.open}
-      >
-        {assigneeName || 'Assign'}
-      </Button>
-      {isAssigning && (
-        <AssignServiceDialog
-          title={`Assign ${service}`}
-          overview={overview}
-          onClose={dialog.close}
-        />
+    <DialogButton
+      label={assigneeName || 'Assign'}
+      size="compact-sm"
+      maw={170}
+      leftSection={!assigneeName && <UserPlus size={14} />}
+      aria-label={assigneeName ? `${assigneeName}: reassign ${service}` : `Assign ${service}`}
+    >
+      {onClose => (
+        <AssignServiceDialog title={`Assign ${service}`} overview={overview} onClose={onClose} />
       )}
-    </>
+    </DialogButton>
   );
 }

@@ -3,11 +3,10 @@ import { notifications } from '@mantine/notifications';
 import { Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import type { Machine, MachineStatus } from '../../../../../src/api/schema';
-import { ConfirmationDialog } from '../../../components';
+import { ActionMenu, ConfirmationDialog } from '../../../components';
 import { useOperation } from '../../../hooks';
 import { showSuccessToast } from '../../../utils/toasts';
 import { NewCallButton } from '../../dispatch/components/NewCallButton';
-import { ActionMenu } from './ActionMenu';
 import { LabelDialog } from './LabelDialog';
 import { MachineDialog } from './MachineDialog';
 

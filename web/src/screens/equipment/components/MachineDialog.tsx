@@ -13,17 +13,23 @@ type MachineValues = Omit<CreateMachinePayload, 'id'>;
 interface Props {
   /** Omit it to create a machine. */
   machine?: Machine;
+  initialUnitNumber?: string;
   onCreated?(id: string): void;
   onClose(): void;
 }
 
-export function MachineDialog({ machine, onCreated, onClose }: Props): ReactNode {
+export function MachineDialog({
+  machine,
+  initialUnitNumber = '',
+  onCreated,
+  onClose,
+}: Props): ReactNode {
   const id = useNewId();
   const createMachine = useOperation('createMachine');
   const updateMachine = useOperation('updateMachine');
   const form = useForm<MachineValues>({
     initialValues: {
-      unitNumber: machine?.unitNumber ?? '',
+      unitNumber: machine?.unitNumber ?? initialUnitNumber,
       serial: machine?.serial ?? '',
       description: machine?.description ?? '',
       make: machine?.make ?? '',

@@ -36,6 +36,7 @@ export function MeterChart({ readings }: Props): ReactNode {
       curveType="linear"
       connectNulls={false}
       dotProps={{ r: 2 }}
+      gridProps={{ syncWithTicks: true }}
       valueFormatter={formatHours}
       xAxisProps={{
         type: 'number',

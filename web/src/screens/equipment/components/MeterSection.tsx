@@ -1,10 +1,9 @@
-import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Machine, MeterReading } from '../../../../../src/api/schema';
 import { formatHours } from '../../../../../src/domain/numbers';
-import { FieldGrid, QueryView, Section } from '../../../components';
+import { DialogButton, FieldGrid, QueryView, Section } from '../../../components';
 import { useApiQuery, useFormatters } from '../../../hooks';
 import { MeterChart } from './MeterChart';
 import { ReadingDialog } from './ReadingDialog';
@@ -17,8 +16,6 @@ interface Props {
 
 export function MeterSection({ machine, latestReading }: Props): ReactNode {
   const { formatDate } = useFormatters();
-  const [isAdding, readingDialog] = useDisclosure();
-  const [isReplacing, replaceDialog] = useDisclosure();
   const readingsQuery = useApiQuery('/machines/{id}/readings', { id: machine.id });
   const { averageDailyHours } = machine;
 
@@ -28,18 +25,24 @@ export function MeterSection({ machine, latestReading }: Props): ReactNode {
       actions={
         <>
           {latestReading && (
-            <Button variant="default" size="xs" onClick={replaceDialog.open}>
-              Replace meter
-            </Button>
+            <DialogButton label="Replace meter" size="xs">
+              {onClose => <ReplaceMeterDialog machine={machine} onClose={onClose} />}
+            </DialogButton>
           )}
-          <Button
+          <DialogButton
+            label="Add reading"
             variant="light"
             size="xs"
             leftSection={<Plus size={14} />}
-            onClick={readingDialog.open}
           >
-            Add reading
-          </Button>
+            {onClose => (
+              <ReadingDialog
+                machineId={machine.id}
+                latestReading={latestReading}
+                onClose={onClose}
+              />
+            )}
+          </DialogButton>
         </>
       }
     >
@@ -64,14 +67,6 @@ export function MeterSection({ machine, latestReading }: Props): ReactNode {
           No readings yet. Add the current hours to start tracking PM by the meter.
         </Text>
       )}
-      {isAdding && (
-        <ReadingDialog
-          machineId={machine.id}
-          latestReading={latestReading}
-          onClose={readingDialog.close}
-        />
-      )}
-      {isReplacing && <ReplaceMeterDialog machine={machine} onClose={replaceDialog.close} />}
     </Section>
   );
 }

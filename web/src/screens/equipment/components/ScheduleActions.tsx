@@ -2,9 +2,8 @@ import { Menu, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import type { ScheduleOverview } from '../../../../../src/api/schema';
-import { ConfirmationDialog } from '../../../components';
+import { ActionMenu, ConfirmationDialog } from '../../../components';
 import { useOperation } from '../../../hooks';
-import { ActionMenu } from './ActionMenu';
 import { ScheduleDialog } from './ScheduleDialog';
 
 interface Props {

@@ -1,11 +1,9 @@
-import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { Machine, PmSchedule, ScheduleOverview } from '../../../../../src/api/schema';
 import { formatInterval } from '../../../../../src/domain/nextDue';
 import { formatHours } from '../../../../../src/domain/numbers';
-import { LocalTable, type Column } from '../../../components';
+import { DialogButton, LocalTable, type Column } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import { NEXT_DUE_COLUMNS } from '../scheduleColumns';
 import { CaptionedCell } from './CaptionedCell';
@@ -20,7 +18,6 @@ interface Props {
 
 export function ScheduleTable({ machine, overviews }: Props): ReactNode {
   const { formatDate } = useFormatters();
-  const [isAdding, addDialog] = useDisclosure();
   const isRetired = machine.status === 'retired';
   const columns: Column<ScheduleOverview>[] = [
     {
@@ -65,31 +62,24 @@ export function ScheduleTable({ machine, overviews }: Props): ReactNode {
   ];
 
   return (
-    <>
-      <LocalTable
-        title="PM schedules"
-        columns={columns}
-        rows={overviews}
-        emptyMessage="No schedules yet. Add one, and its PM job is created whenever the service comes due."
-        actions={
-          <Button
-            variant="light"
-            size="xs"
-            leftSection={<Plus size={14} />}
-            onClick={addDialog.open}
-          >
-            Add schedule
-          </Button>
-        }
-      />
-      {isAdding && (
-        <ScheduleDialog
-          machineId={machine.id}
-          otherOverviews={overviews}
-          onClose={addDialog.close}
-        />
-      )}
-    </>
+    <LocalTable
+      title="PM schedules"
+      columns={columns}
+      rows={overviews}
+      emptyMessage="No schedules yet. Add one, and its PM job is created whenever the service comes due."
+      actions={
+        <DialogButton
+          label="Add schedule"
+          variant="light"
+          size="xs"
+          leftSection={<Plus size={14} />}
+        >
+          {onClose => (
+            <ScheduleDialog machineId={machine.id} otherOverviews={overviews} onClose={onClose} />
+          )}
+        </DialogButton>
+      }
+    />
   );
 }
 

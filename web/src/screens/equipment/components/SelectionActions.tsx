@@ -1,8 +1,8 @@
-import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import { CalendarPlus, QrCode } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
+import { DialogButton } from '../../../components';
 import { ApplyScheduleDialog } from './ApplyScheduleDialog';
 import { LabelDialog } from './LabelDialog';
 
@@ -16,34 +16,17 @@ interface Props {
 }
 
 export function SelectionActions({ machineIds }: Props): ReactNode {
-  const [isScheduling, scheduleDialog] = useDisclosure();
-  const [isPrinting, labelDialog] = useDisclosure();
-
   if (machineIds.length > MAX_MACHINE_COUNT) {
     return <Text role="alert">Select at most {MAX_MACHINE_COUNT} machines at a time.</Text>;
   }
   return (
     <>
-      <Button
-        variant="default"
-        size="xs"
-        leftSection={<CalendarPlus size={16} />}
-        onClick={scheduleDialog.open}
-      >
-        Add schedule
-      </Button>
-      <Button
-        variant="default"
-        size="xs"
-        leftSection={<QrCode size={16} />}
-        onClick={labelDialog.open}
-      >
-        Print labels
-      </Button>
-      {isScheduling && (
-        <ApplyScheduleDialog machineIds={machineIds} onClose={scheduleDialog.close} />
-      )}
-      {isPrinting && <LabelDialog machineIds={machineIds} onClose={labelDialog.close} />}
+      <DialogButton label="Add schedule" size="xs" leftSection={<CalendarPlus size={16} />}>
+        {onClose => <ApplyScheduleDialog machineIds={machineIds} onClose={onClose} />}
+      </DialogButton>
+      <DialogButton label="Print labels" size="xs" leftSection={<QrCode size={16} />}>
+        {onClose => <LabelDialog machineIds={machineIds} onClose={onClose} />}
+      </DialogButton>
     </>
   );
 }

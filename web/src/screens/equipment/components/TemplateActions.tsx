@@ -1,9 +1,8 @@
 import { Button, Group, Menu, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import type { TemplateListItem } from '../../../../../src/api/schema';
-import { ConfirmationDialog } from '../../../components';
+import { ActionMenu, ConfirmationDialog } from '../../../components';
 import { useOperation } from '../../../hooks';
-import { ActionMenu } from './ActionMenu';
 import { TemplateDialog } from './TemplateDialog';
 
 interface Props {

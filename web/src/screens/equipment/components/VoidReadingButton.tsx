@@ -1,9 +1,8 @@
-import { Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { MeterReading } from '../../../../../src/api/schema';
 import { formatHours } from '../../../../../src/domain/numbers';
-import { ConfirmationDialog } from '../../../components';
+import { ConfirmationDialog, DialogButton } from '../../../components';
 import { useOperation } from '../../../hooks';
 
 interface Props {
@@ -11,16 +10,12 @@ interface Props {
 }
 
 export function VoidReadingButton({ reading }: Props): ReactNode {
-  const [isConfirming, dialog] = useDisclosure();
   const voidReading = useOperation('voidReading');
   const label = `Void the ${formatHours(reading.hours)} reading`;
 
   return (
-    <>
-      <Button variant="subtle" size="compact-sm" aria-label={label} onClick={dialog.open}>
-        Void
-      </Button>
-      {isConfirming && (
+    <DialogButton label="Void" variant="subtle" size="compact-sm" aria-label={label}>
+      {onClose => (
         <ConfirmationDialog
           title={`${label}?`}
           submitLabel="Void reading"
@@ -28,7 +23,7 @@ export function VoidReadingButton({ reading }: Props): ReactNode {
           onSubmit={() =>
             voidReading.send({ readingId: reading.id }, { successMessage: 'Reading voided' })
           }
-          onClose={dialog.close}
+          onClose={onClose}
         >
           <Text>
             {reading.replacedMeterHours !== null && 'This also undoes the meter replacement. '}
@@ -37,6 +32,6 @@ export function VoidReadingButton({ reading }: Props): ReactNode {
           </Text>
         </ConfirmationDialog>
       )}
-    </>
+    </DialogButton>
   );
 }

@@ -1,10 +1,9 @@
-import { Select, SimpleGrid, Text } from '@mantine/core';
+import { Select, SimpleGrid, Text, type ComboboxItem } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
-import { MAX_PAGE_SIZE } from '../../../api/requests';
 import { DecimalInput, Section } from '../../../components';
-import { useApiQuery } from '../../../hooks';
+import { useTemplateOptions } from '../../equipment/useTemplateOptions';
 import type { MappingValues } from '../mappingValues';
 import { STARTER_TEMPLATE_NAME } from '../schedules';
 
@@ -16,19 +15,16 @@ interface Props {
 }
 
 export function ScheduleFields({ form, starterTemplateId }: Props): ReactNode {
-  const { data } = useApiQuery('/templates', { query: { pageSize: MAX_PAGE_SIZE } });
-  const options = (data?.items ?? []).map(template => ({
-    value: template.id,
-    label: template.name,
-  }));
-  if (
-    data &&
-    !options.some(
-      ({ value, label }) => value === starterTemplateId || label === STARTER_TEMPLATE_NAME,
-    )
-  ) {
-    options.push({ value: starterTemplateId, label: `${STARTER_TEMPLATE_NAME} (new template)` });
-  }
+  const savedOptions = useTemplateOptions();
+  const options = savedOptions && addStarterOption(savedOptions, starterTemplateId);
+  const onlyTemplateId = options?.length === 1 ? options[0].value : null;
+  const { setValues } = form;
+
+  useEffect(() => {
+    if (onlyTemplateId && form.values.templateId === null) {
+      setValues({ templateId: onlyTemplateId });
+    }
+  }, [onlyTemplateId, form.values.templateId, setValues]);
 
   return (
     <Section title="Which service is the last PM?">
@@ -60,4 +56,13 @@ export function ScheduleFields({ form, starterTemplateId }: Props): ReactNode {
       </SimpleGrid>
     </Section>
   );
+}
+
+function addStarterOption(options: ComboboxItem[], starterTemplateId: string): ComboboxItem[] {
+  const hasStarter = options.some(
+    ({ value, label }) => value === starterTemplateId || label === STARTER_TEMPLATE_NAME,
+  );
+  return hasStarter
+    ? options
+    : [...options, { value: starterTemplateId, label: `${STARTER_TEMPLATE_NAME} (new template)` }];
 }

@@ -1,9 +1,10 @@
 import { Package, PackageCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { InventoryPart } from '../../../../../src/api/schema';
-import { DataTable, type Column, type Filter } from '../../../components';
+import { DataTable, DialogButton, type Column, type Filter } from '../../../components';
 import { getStockStatus } from '../stockStatus';
 import { StockBadge } from './StockBadge';
+import { StockDialog } from './StockDialog';
 
 interface Props {
   isReorderList?: boolean;
@@ -48,6 +49,15 @@ const COLUMNS: Column<InventoryPart>[] = [
   },
 ];
 
+const RECEIVE_COLUMN: Column<InventoryPart> = {
+  header: 'Actions',
+  render: part => (
+    <DialogButton label="Receive" aria-label={`Receive ${part.name}`} size="compact-sm">
+      {onClose => <StockDialog op="receiveStock" part={part} onClose={onClose} />}
+    </DialogButton>
+  ),
+};
+
 const FILTERS: Filter[] = [
   {
     param: 'filter',
@@ -77,7 +87,7 @@ export function CatalogTable({ isReorderList }: Props): ReactNode {
       name={isReorderList ? 'Reorder list' : 'Catalog'}
       path="/inventory/parts"
       query={isReorderList ? { filter: 'reorder' } : {}}
-      columns={COLUMNS}
+      columns={isReorderList ? [...COLUMNS, RECEIVE_COLUMN] : COLUMNS}
       defaultSort={{ sort: 'partNumber', order: 'asc' }}
       searchPlaceholder="Part number, name or barcode"
       filters={isReorderList ? [] : FILTERS}

@@ -2,10 +2,11 @@ import { Stack } from '@mantine/core';
 import { Truck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { LocationStock } from '../../../../../src/api/schema';
-import { DataTable, type Column } from '../../../components';
+import { DataTable, DialogButton, type Column } from '../../../components';
 import { useUrlParams } from '../../../hooks';
 import { getTruckUserId, SHOP_LOCATION } from '../locations';
 import { LocationSelect } from './LocationSelect';
+import { StockDialog } from './StockDialog';
 
 const COLUMNS: Column<LocationStock>[] = [
   { header: 'Part number', sort: 'partNumber', getValue: stock => stock.partNumber },
@@ -17,6 +18,16 @@ const COLUMNS: Column<LocationStock>[] = [
 export function LocationStockTable(): ReactNode {
   const { getParam, setParams } = useUrlParams();
   const location = getParam('location') ?? SHOP_LOCATION;
+  const countColumn: Column<LocationStock> = {
+    header: 'Actions',
+    render: stock => (
+      <DialogButton label="Count" aria-label={`Count ${stock.name}`} size="compact-sm">
+        {onClose => (
+          <StockDialog op="countStock" part={stock} initialLocation={location} onClose={onClose} />
+        )}
+      </DialogButton>
+    ),
+  };
 
   return (
     <Stack gap="sm">
@@ -30,7 +41,7 @@ export function LocationStockTable(): ReactNode {
         name="Stock"
         path="/inventory/stock"
         query={{ truckUserId: getTruckUserId(location) ?? undefined }}
-        columns={COLUMNS}
+        columns={[...COLUMNS, countColumn]}
         defaultSort={{ sort: 'partNumber', order: 'asc' }}
         searchPlaceholder="Part number or name"
         getRowPath={stock => `/inventory/${stock.id}`}

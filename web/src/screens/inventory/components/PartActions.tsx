@@ -1,38 +1,26 @@
-import { Button } from '@mantine/core';
-import { PackagePlus } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { PackagePlus, Pencil } from 'lucide-react';
+import type { ReactNode } from 'react';
 import type { InventoryPartDetail } from '../../../../../src/api/schema';
+import { DialogButton } from '../../../components';
 import { PartDialog } from './PartDialog';
 import { StockDialog } from './StockDialog';
 import { TransferDialog } from './TransferDialog';
 
-type DialogName = 'edit' | 'transfer' | 'receiveStock' | 'countStock';
-
 export function PartActions({ part, levels }: InventoryPartDetail): ReactNode {
-  const [dialogName, setDialogName] = useState<DialogName | null>(null);
-  const closeDialog = (): void => setDialogName(null);
-
   return (
     <>
-      <Button variant="default" onClick={() => setDialogName('edit')}>
-        Edit
-      </Button>
-      <Button variant="default" onClick={() => setDialogName('countStock')}>
-        Count
-      </Button>
-      <Button variant="default" onClick={() => setDialogName('transfer')}>
-        Transfer
-      </Button>
-      <Button leftSection={<PackagePlus size={16} />} onClick={() => setDialogName('receiveStock')}>
-        Receive
-      </Button>
-      {dialogName === 'edit' && <PartDialog part={part} onClose={closeDialog} />}
-      {dialogName === 'transfer' && (
-        <TransferDialog part={part} levels={levels} onClose={closeDialog} />
-      )}
-      {(dialogName === 'receiveStock' || dialogName === 'countStock') && (
-        <StockDialog op={dialogName} part={part} levels={levels} onClose={closeDialog} />
-      )}
+      <DialogButton label="Edit" leftSection={<Pencil size={16} />}>
+        {onClose => <PartDialog part={part} onClose={onClose} />}
+      </DialogButton>
+      <DialogButton label="Count">
+        {onClose => <StockDialog op="countStock" part={part} onClose={onClose} />}
+      </DialogButton>
+      <DialogButton label="Transfer">
+        {onClose => <TransferDialog part={part} levels={levels} onClose={onClose} />}
+      </DialogButton>
+      <DialogButton label="Receive" variant="filled" leftSection={<PackagePlus size={16} />}>
+        {onClose => <StockDialog op="receiveStock" part={part} onClose={onClose} />}
+      </DialogButton>
     </>
   );
 }

@@ -2,13 +2,15 @@ import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
-import type { InventoryPartDetail } from '../../../../../src/api/schema';
+import type { InventoryPart } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog } from '../../../components';
-import { useOperation } from '../../../hooks';
+import { useApiQuery, useOperation } from '../../../hooks';
 import { getTruckUserId, SHOP_LOCATION } from '../locations';
 import { LocationSelect } from './LocationSelect';
 
-interface Props extends InventoryPartDetail {
+interface Props {
+  part: Pick<InventoryPart, 'id' | 'name' | 'unit'>;
+  initialLocation?: string;
   op: 'receiveStock' | 'countStock';
   onClose(): void;
 }
@@ -34,11 +36,17 @@ const LABELS = {
   },
 };
 
-export function StockDialog({ op, part, levels, onClose }: Props): ReactNode {
+export function StockDialog({
+  op,
+  part,
+  initialLocation = SHOP_LOCATION,
+  onClose,
+}: Props): ReactNode {
   const labels = LABELS[op];
   const operation = useOperation(op);
+  const levels = useApiQuery('/inventory/parts/{id}', { id: part.id }).data?.levels;
   const form = useForm<StockValues>({
-    initialValues: { location: SHOP_LOCATION, quantity: null, note: '' },
+    initialValues: { location: initialLocation, quantity: null, note: '' },
   });
 
   async function submitStock({ location, quantity, note }: StockValues): Promise<void> {
@@ -50,7 +58,7 @@ export function StockDialog({ op, part, levels, onClose }: Props): ReactNode {
 
   return (
     <FormDialog
-      title={labels.title}
+      title={`${labels.title}: ${part.name}`}
       submitLabel={labels.submit}
       form={form}
       onSubmit={submitStock}

@@ -2,9 +2,10 @@ import { BarChart, LineChart } from '@mantine/charts';
 import '@mantine/charts/styles.layer.css';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
-import type { MouseHandlerDataParam } from 'recharts';
 import { formatCell, type Column } from '../../../components/table/columns';
 import { useFormatters } from '../../../hooks';
+
+const POINTER_STYLE = { cursor: 'pointer' };
 
 /** A column that the chart draws if it has a color. */
 export type ChartColumn<Row> = Column<Row> & { color?: string };
@@ -32,8 +33,8 @@ export function ReportChart<Row>({
   const { format } = drawnColumns[0];
   const formatValue = (value: number): string => formatCell(value, format, formatters);
 
-  function openRow({ activeIndex }: MouseHandlerDataParam): void {
-    const row = rows[Number(activeIndex ?? -1)];
+  function openRow(index: number): void {
+    const row = rows[index];
     const path = row && getRowPath(row);
     if (path) {
       navigate(path);
@@ -51,29 +52,38 @@ export function ReportChart<Row>({
     dataKey: columns[0].header,
     series: drawnColumns.map(({ header, color }) => ({ name: header, color })),
     withLegend: drawnColumns.length > 1,
+    gridProps: { syncWithTicks: true },
+    legendProps: { itemSorter: null },
     valueFormatter: formatValue,
+    xAxisProps: {
+      interval: 'equidistantPreserveStart' as const,
+      minTickGap: 16,
+      padding: { left: 16, right: 32 },
+    },
     yAxisProps: {
       width: 'auto' as const,
+      padding: { top: 8 },
       allowDecimals: false,
       niceTicks: 'snap125' as const,
       tickFormatter: (value: number) => formatValue(value).replace(/\.00$/, ''),
     },
   };
-  const clickProps = { onClick: openRow, style: { cursor: 'pointer' } };
 
   return type === 'line' ? (
     <LineChart
       {...chartProps}
       curveType="linear"
-      xAxisProps={{ padding: { left: 16, right: 16 } }}
-      lineChartProps={clickProps}
+      lineChartProps={{
+        style: POINTER_STYLE,
+        onClick: ({ activeIndex }) => openRow(Number(activeIndex ?? -1)),
+      }}
     />
   ) : (
     <BarChart
       {...chartProps}
       type={type === 'stacked' ? 'stacked' : 'default'}
       maxBarWidth={48}
-      barChartProps={clickProps}
+      barProps={{ style: POINTER_STYLE, onClick: bar => openRow(bar.originalDataIndex) }}
     />
   );
 }

@@ -1,7 +1,7 @@
 .board {
   display: grid;
-  grid-template-columns: 16rem minmax(0, 1fr);
-  gap: 0.625rem;
+  grid-template-columns: 14rem minmax(0, 1fr);
+  gap: 0.5rem;
   height: calc(100vh - 9rem);
   min-height: 24rem;
   margin-bottom: -2rem;
@@ -9,13 +9,13 @@
 
 .assignees {
   display: flex;
-  gap: 0.625rem;
+  gap: 0.5rem;
   overflow-x: auto;
 }
 
 .column {
   display: flex;
-  flex: 1 0 15rem;
+  flex: 1 0 13.75rem;
   flex-direction: column;
   min-width: 0;
   max-width: 22rem;
