@@ -32,7 +32,7 @@ export const test = baseTest.extend<{ openPhone: OpenPhone }>({
   },
 });
 
-export async function submitSignIn(phone: Page, { email, password }: Credentials) {
+async function submitSignIn(phone: Page, { email, password }: Credentials) {
   await phone.getByLabel('Email', { exact: true }).fill(email);
   await getPasswordInput(phone).fill(password);
   await phone.getByRole('button', { name: 'Sign in' }).click();

@@ -26,7 +26,7 @@ export function BackHeader({ title, trailing }: Props): ReactElement {
       <AppText
         role="heading"
         variant="title"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={theme.maxFontScale.compact}
         style={styles.title}
       >

@@ -33,7 +33,7 @@ export function Dialog<Value>({
   return (
     <View style={styles.dialog}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={theme.maxFontScale.compact}>
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
