@@ -68,9 +68,8 @@ func ListBillableJobs(ctx context.Context, ledger Ledger, params openapi.ListBil
 
 // GetJobBilling returns the billing decisions made for a job and the work that still needs one.
 func GetJobBilling(ctx context.Context, ledger Ledger, jobID uuid.UUID) (billing openapi.JobBilling, err error) {
-	_, err = database.QueryRecord[struct{}](ctx, ledger, `SELECT FROM jobs WHERE company_id = $1 AND id = $2`, ledger.companyID, jobID)
-	if err != nil {
-		return billing, database.MapNotFound(err, "id", jobID)
+	if err := database.RequireRecord(ctx, ledger, database.Jobs, ledger.companyID, jobID); err != nil {
+		return billing, err
 	}
 	if billing.BillableJob, err = findBillableJob(ctx, ledger, ledger.companyID, jobID); err != nil {
 		return billing, err

@@ -44,6 +44,12 @@ func QueryValues[Value any](ctx context.Context, q Querier, sql string, args ...
 	return collectRows(ctx, q, pgx.RowTo[Value], sql, args)
 }
 
+// RequireRecord returns not_found unless the company has the record that a route's id parameter names.
+func RequireRecord(ctx context.Context, q Querier, collection Collection, companyID, id uuid.UUID) error {
+	err := q.QueryRow(ctx, `SELECT FROM `+string(collection)+` WHERE company_id = $1 AND id = $2`, companyID, id).Scan()
+	return MapNotFound(err, "id", id)
+}
+
 // MapNotFound converts pgx.ErrNoRows to a not_found error for field, and returns any other err as is.
 func MapNotFound(err error, field string, id uuid.UUID) error {
 	if errors.Is(err, pgx.ErrNoRows) {

@@ -18,7 +18,7 @@ func AssignJob(ctx context.Context, tx *database.CompanyTx, payload openapi.Assi
 	if err != nil {
 		return err
 	}
-	if err := RejectStaleOperation(ctx, tx, job, ""); err != nil {
+	if err := rejectStaleOperation(ctx, tx, job, ""); err != nil {
 		return err
 	}
 	if err := requireOpen(job); err != nil {

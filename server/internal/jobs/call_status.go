@@ -35,7 +35,7 @@ func CompleteCall(ctx context.Context, tx *database.CompanyTx, payload openapi.C
 		return err
 	}
 	call.Findings = payload.Findings
-	if err := CompleteJob(ctx, tx, call); err != nil {
+	if err := completeJob(ctx, tx, call); err != nil {
 		return err
 	}
 	if openapi.GetValue(payload.IsBackInService) {
@@ -77,7 +77,7 @@ func ResumeCall(ctx context.Context, tx *database.CompanyTx, payload openapi.Res
 	if call.Status != openapi.JobStatusOnHold {
 		return newTransitionError("resumeCall", call)
 	}
-	if err := StartJob(ctx, tx, call); err != nil {
+	if err := startJob(ctx, tx, call); err != nil {
 		return err
 	}
 	return notifyAssignee(ctx, tx, call, openapi.NotificationKindUpdate)
@@ -89,7 +89,7 @@ func ReopenCall(ctx context.Context, tx *database.CompanyTx, payload openapi.Reo
 	if err != nil {
 		return err
 	}
-	if err := RejectStaleOperation(ctx, tx, call, ""); err != nil {
+	if err := rejectStaleOperation(ctx, tx, call, ""); err != nil {
 		return err
 	}
 	if !call.IsClosed() {
@@ -122,10 +122,10 @@ func loadWorkableCall(ctx context.Context, tx *database.CompanyTx, callID uuid.U
 	if err != nil {
 		return nil, err
 	}
-	if err := RejectStaleOperation(ctx, tx, call, text); err != nil {
+	if err := rejectStaleOperation(ctx, tx, call, text); err != nil {
 		return nil, err
 	}
-	return call, RequireWorkable(tx, call)
+	return call, requireWorkable(tx, call)
 }
 
 func requireNoRunningTimer(ctx context.Context, tx *database.CompanyTx, callID uuid.UUID) error {

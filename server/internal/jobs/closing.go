@@ -10,8 +10,8 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-// CompleteJob stops the job's timers and marks it completed. The caller has checked that it may be.
-func CompleteJob(ctx context.Context, tx *database.CompanyTx, job *Job) error {
+// completeJob stops the job's timers and marks it completed. The caller has checked that it may be.
+func completeJob(ctx context.Context, tx *database.CompanyTx, job *Job) error {
 	job.CompletedAt, job.ClosedBy = new(getEventTime(tx, job)), &tx.UserID
 	job.CancelReason, job.IsAutoCancelled = "", false
 	return closeJob(ctx, tx, job, openapi.JobStatusCompleted)
@@ -23,7 +23,7 @@ func CancelJob(ctx context.Context, tx *database.CompanyTx, payload openapi.Canc
 	if err != nil {
 		return err
 	}
-	if err := RejectStaleOperation(ctx, tx, job, payload.Reason); err != nil {
+	if err := rejectStaleOperation(ctx, tx, job, payload.Reason); err != nil {
 		return err
 	}
 	if err := requireOpen(job); err != nil {

@@ -13,8 +13,8 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-// RejectStaleOperation returns version_conflict when the operation is stale, after saving text as a note.
-func RejectStaleOperation(ctx context.Context, tx *database.CompanyTx, job *Job, text string) error {
+// rejectStaleOperation returns version_conflict when the operation is stale, after saving text as a note.
+func rejectStaleOperation(ctx context.Context, tx *database.CompanyTx, job *Job, text string) error {
 	if !job.IsStale {
 		return nil
 	}
@@ -43,12 +43,12 @@ func SaveConflictNote(ctx context.Context, tx *database.CompanyTx, job *Job, tex
 	if result.RowsAffected() == 0 {
 		return nil
 	}
-	return AddReviewItem(ctx, tx, job.ID, openapi.ReviewKindConflictNote, text)
+	return addReviewItem(ctx, tx, job.ID, openapi.ReviewKindConflictNote, text)
 }
 
-// AcceptEntry applies the rules for a record of what happened, such as a part or a checklist answer.
+// acceptEntry applies the rules for a record of what happened, such as a part or a checklist answer.
 // A closed job is read-only to a technician who knew that it was closed; any other entry is accepted.
-func AcceptEntry(ctx context.Context, tx *database.CompanyTx, job *Job, lateKind openapi.ReviewKind, detail string) error {
+func acceptEntry(ctx context.Context, tx *database.CompanyTx, job *Job, lateKind openapi.ReviewKind, detail string) error {
 	if !job.IsStale && !tx.IsDispatcher() {
 		if err := requireOpen(job); err != nil {
 			return err
@@ -57,7 +57,7 @@ func AcceptEntry(ctx context.Context, tx *database.CompanyTx, job *Job, lateKind
 	return FlagLateEntry(ctx, tx, job, lateKind, detail)
 }
 
-// acceptRemoval is AcceptEntry for removing a part or photo. Only a user who can work the job may
+// acceptRemoval is acceptEntry for removing a part or photo. Only a user who can work the job may
 // remove what another user added.
 func acceptRemoval(ctx context.Context, tx *database.CompanyTx, job *Job, ownerID uuid.UUID, detail string) error {
 	if !canWork(tx, job) {
@@ -65,7 +65,7 @@ func acceptRemoval(ctx context.Context, tx *database.CompanyTx, job *Job, ownerI
 			return err
 		}
 	}
-	return AcceptEntry(ctx, tx, job, openapi.ReviewKindLateRemoval, detail)
+	return acceptEntry(ctx, tx, job, openapi.ReviewKindLateRemoval, detail)
 }
 
 // FlagLateEntry adds a review item when someone else has closed the job or taken it from the user. A
@@ -79,5 +79,5 @@ func FlagLateEntry(ctx context.Context, tx *database.CompanyTx, job *Job, lateKi
 	if !isClosedByOtherUser && !isReassigned {
 		return nil
 	}
-	return AddReviewItem(ctx, tx, job.ID, lateKind, detail)
+	return addReviewItem(ctx, tx, job.ID, lateKind, detail)
 }

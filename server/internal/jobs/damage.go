@@ -20,7 +20,7 @@ func FlagDamage(ctx context.Context, tx *database.CompanyTx, payload openapi.Fla
 		return err
 	}
 	note := strings.TrimSpace(payload.Note)
-	if err := AcceptEntry(ctx, tx, call, openapi.ReviewKindLateDamage, note); err != nil {
+	if err := acceptEntry(ctx, tx, call, openapi.ReviewKindLateDamage, note); err != nil {
 		return err
 	}
 	if utf8.RuneCountInString(note) < minDamageNoteLength {

@@ -68,8 +68,8 @@ func ListJobActivity(
 	jobID uuid.UUID,
 	params openapi.ListJobActivityParams,
 ) (page openapi.JobActivityPage, err error) {
-	if err := q.QueryRow(ctx, `SELECT FROM jobs WHERE company_id = $1 AND id = $2`, actor.CompanyID, jobID).Scan(); err != nil {
-		return page, database.MapNotFound(err, "id", jobID)
+	if err := database.RequireRecord(ctx, q, database.Jobs, actor.CompanyID, jobID); err != nil {
+		return page, err
 	}
 	page.Items, page.TotalCount, err = database.QueryPage[openapi.JobActivity](ctx, q, database.PageQuery{
 		SQL: `

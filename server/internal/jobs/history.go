@@ -31,8 +31,8 @@ func ListMachineHistory(
 			return page, err
 		}
 	}
-	if err := q.QueryRow(ctx, `SELECT FROM machines WHERE company_id = $1 AND id = $2`, actor.CompanyID, machineID).Scan(); err != nil {
-		return page, database.MapNotFound(err, "id", machineID)
+	if err := database.RequireRecord(ctx, q, database.Machines, actor.CompanyID, machineID); err != nil {
+		return page, err
 	}
 	positions, err := database.QueryRecords[historyPosition](ctx, q, `
 		SELECT created_at, id FROM jobs

@@ -82,7 +82,7 @@ func acceptLaborChange(ctx context.Context, tx *database.CompanyTx, job *Job, ow
 	if err := requireOwnEntry(tx, ownerID); err != nil {
 		return err
 	}
-	if err := AcceptEntry(ctx, tx, job, openapi.ReviewKindLateLabor, ""); err != nil {
+	if err := acceptEntry(ctx, tx, job, openapi.ReviewKindLateLabor, ""); err != nil {
 		return err
 	}
 	return requireEditableEntry(ctx, tx, job, ownerID)

@@ -18,7 +18,7 @@ func AddPart(ctx context.Context, tx *database.CompanyTx, payload openapi.AddPar
 		return err
 	}
 	name := strings.TrimSpace(payload.Name)
-	if err := AcceptEntry(ctx, tx, job, openapi.ReviewKindLatePart, name); err != nil {
+	if err := acceptEntry(ctx, tx, job, openapi.ReviewKindLatePart, name); err != nil {
 		return err
 	}
 	var isCatalogPart bool

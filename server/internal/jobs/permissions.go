@@ -11,8 +11,8 @@ import (
 	"wrenchline/server/internal/openapi"
 )
 
-// RequireWorkable returns an error unless the job is open and the user is its assignee or a dispatcher.
-func RequireWorkable(tx *database.CompanyTx, job *Job) error {
+// requireWorkable returns an error unless the job is open and the user is its assignee or a dispatcher.
+func requireWorkable(tx *database.CompanyTx, job *Job) error {
 	if !canWork(tx, job) {
 		return apperror.New(openapi.ErrorCodeForbidden, "job %s is not assigned to user %s", job.ID, tx.UserID)
 	}

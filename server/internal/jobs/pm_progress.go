@@ -17,14 +17,14 @@ func LoadPmJobForUpdate(ctx context.Context, tx *database.CompanyTx, jobID uuid.
 
 // AcceptChecklistChange applies the rules for an answer or an added item. The assignee's first one starts the job.
 func AcceptChecklistChange(ctx context.Context, tx *database.CompanyTx, job *Job) error {
-	if err := AcceptEntry(ctx, tx, job, openapi.ReviewKindLateChecklist, ""); err != nil {
+	if err := acceptEntry(ctx, tx, job, openapi.ReviewKindLateChecklist, ""); err != nil {
 		return err
 	}
 	// A start by the office would make the assignee's queued completion stale.
 	if job.AssigneeID != nil && !isActor(tx, job.AssigneeID) {
 		return nil
 	}
-	return StartJob(ctx, tx, job)
+	return startJob(ctx, tx, job)
 }
 
 // CompletePmJob closes a PM job and returns its machine to service. The caller checks the checklist.
@@ -36,7 +36,7 @@ func CompletePmJob(ctx context.Context, tx *database.CompanyTx, payload openapi.
 	if err := requireCompletable(ctx, tx, job); err != nil {
 		return nil, err
 	}
-	if err := CompleteJob(ctx, tx, job); err != nil {
+	if err := completeJob(ctx, tx, job); err != nil {
 		return nil, err
 	}
 	if openapi.GetValue(payload.IsMeterUnreadable) {
@@ -54,7 +54,7 @@ func FlagMissingFollowUp(ctx context.Context, tx *database.CompanyTx, jobID uuid
 	if err != nil || len(callIDs) > 0 {
 		return err
 	}
-	return AddReviewItem(ctx, tx, jobID, openapi.ReviewKindFailedItem, failedItems)
+	return addReviewItem(ctx, tx, jobID, openapi.ReviewKindFailedItem, failedItems)
 }
 
 func requireCompletable(ctx context.Context, tx *database.CompanyTx, job *Job) error {
@@ -62,10 +62,10 @@ func requireCompletable(ctx context.Context, tx *database.CompanyTx, job *Job) e
 	if job.IsStale && job.IsAutoCancelled {
 		return nil
 	}
-	if err := RejectStaleOperation(ctx, tx, job, ""); err != nil {
+	if err := rejectStaleOperation(ctx, tx, job, ""); err != nil {
 		return err
 	}
-	return RequireWorkable(tx, job)
+	return requireWorkable(tx, job)
 }
 
 func flagUnreadableMeter(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID) error {
@@ -73,5 +73,5 @@ func flagUnreadableMeter(ctx context.Context, tx *database.CompanyTx, jobID uuid
 	if err != nil {
 		return fmt.Errorf("flag the meter of job %s as unreadable: %w", jobID, err)
 	}
-	return AddReviewItem(ctx, tx, jobID, openapi.ReviewKindMeterUnreadable, "")
+	return addReviewItem(ctx, tx, jobID, openapi.ReviewKindMeterUnreadable, "")
 }

@@ -18,9 +18,9 @@ const reviewItemsColumn = `
 		WHERE item.company_id = $1 AND job_id = job.id AND resolved_at IS NULL ORDER BY item.created_at, kind
 	)) AS review_items`
 
-// AddReviewItem puts the job in the office's review list, unless an identical item is unresolved.
+// addReviewItem puts the job in the office's review list, unless an identical item is unresolved.
 // detail is the user's own text, such as a part's name, and may be empty.
-func AddReviewItem(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID, kind openapi.ReviewKind, detail string) error {
+func addReviewItem(ctx context.Context, tx *database.CompanyTx, jobID uuid.UUID, kind openapi.ReviewKind, detail string) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO review_items (company_id, job_id, kind, detail, user_id, created_at)
 		SELECT $1, $2, $3, $4, $5, $6

@@ -17,7 +17,7 @@ func SignJob(ctx context.Context, tx *database.CompanyTx, payload openapi.SignJo
 		return err
 	}
 	signerName := strings.TrimSpace(payload.SignerName)
-	if err := AcceptEntry(ctx, tx, job, openapi.ReviewKindLateSignature, signerName); err != nil {
+	if err := acceptEntry(ctx, tx, job, openapi.ReviewKindLateSignature, signerName); err != nil {
 		return err
 	}
 	if signerName == "" && payload.Path == "" {

@@ -18,7 +18,7 @@ func StartTimer(ctx context.Context, tx *database.CompanyTx, payload openapi.Sta
 	if err != nil {
 		return err
 	}
-	workError := RequireWorkable(tx, job)
+	workError := requireWorkable(tx, job)
 	if job.IsStale && (workError != nil || job.Status == openapi.JobStatusOnHold) {
 		// The entry has zero length until its stopTimer gives the end.
 		if err := insertTimer(ctx, tx, payload, &tx.Origin.PerformedAt); err != nil {
@@ -35,12 +35,12 @@ func StartTimer(ctx context.Context, tx *database.CompanyTx, payload openapi.Sta
 	if err := insertTimer(ctx, tx, payload, nil); err != nil {
 		return err
 	}
-	return StartJob(ctx, tx, job)
+	return startJob(ctx, tx, job)
 }
 
-// StartJob puts the job in progress, and assigns an unassigned job to the user. It does nothing for a
+// startJob puts the job in progress, and assigns an unassigned job to the user. It does nothing for a
 // stale operation or a job that the user cannot work.
-func StartJob(ctx context.Context, tx *database.CompanyTx, job *Job) error {
+func startJob(ctx context.Context, tx *database.CompanyTx, job *Job) error {
 	canStart := !job.IsStale && !job.IsClosed() && canWork(tx, job)
 	if !canStart || job.Status == openapi.JobStatusInProgress {
 		return nil
