@@ -1792,7 +1792,7 @@ components:
       type: string
       minLength: 1
       maxLength: 200
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}]"
     OptionalName:
       type: string
       maxLength: 200
@@ -1800,7 +1800,7 @@ components:
       type: string
       minLength: 1
       maxLength: 10000
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}]"
     OptionalText:
       type: string
       maxLength: 10000
@@ -2834,7 +2834,7 @@ components:
       type: string
       minLength: 1
       maxLength: 50
-      pattern: \S
+      pattern: "[^\\p{Z}\\p{Cc}]"
     Hours:
       type: number
       format: double

@@ -90,9 +90,9 @@ components:
     Version: { type: integer, format: int64, minimum: 0 }
     Cents: { type: integer, format: int64 }
     SortOrder: { type: string, enum: [asc, desc] }
-    RequiredName: { type: string, minLength: 1, maxLength: 200, pattern: '\S' }
+    RequiredName: { type: string, minLength: 1, maxLength: 200, pattern: '[^\p{Z}\p{Cc}]' }
     OptionalName: { type: string, maxLength: 200 }
-    RequiredText: { type: string, minLength: 1, maxLength: 10000, pattern: '\S' }
+    RequiredText: { type: string, minLength: 1, maxLength: 10000, pattern: '[^\p{Z}\p{Cc}]' }
     OptionalText: { type: string, maxLength: 10000 }
     Health:
       type: object

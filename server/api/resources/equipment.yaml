@@ -103,7 +103,7 @@ components:
     ErrorCode:
       enum: [unit_number_taken]
     MachineStatus: { type: string, enum: [in_service, down, retired] }
-    UnitNumber: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+    UnitNumber: { type: string, minLength: 1, maxLength: 50, pattern: '[^\p{Z}\p{Cc}]' }
     Hours: { type: number, format: double, minimum: 0, maximum: 9999999 }
     Machine:
       type: object

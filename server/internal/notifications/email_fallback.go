@@ -3,6 +3,7 @@ package notifications
 import (
 	"context"
 	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -29,6 +30,15 @@ func QueueFallbackEmails(ctx context.Context, db *database.DB) error {
 		}))
 	}
 	return err
+}
+
+// DiscardFallbackEmails replaces QueueFallbackEmails on a server without a relay. A relay that is
+// configured later would otherwise send weeks of outdated assignments.
+func DiscardFallbackEmails(ctx context.Context, db *database.DB) error {
+	if _, err := db.Exec(ctx, `UPDATE notifications SET email_due_at = NULL WHERE email_due_at <= $1`, db.Now()); err != nil {
+		return fmt.Errorf("discard fallback emails: %w", err)
+	}
+	return nil
 }
 
 func queueCompanyEmails(ctx context.Context, tx *database.CompanyTx) error {

@@ -63,6 +63,7 @@ func TestInvalidPayloadNamesTheField(t *testing.T) {
 		expectedCode openapi.ErrorCode
 	}{
 		"blank text":     {"unitNumber", "  ", openapi.ErrorCodeFieldRequired},
+		"no-break space": {"unitNumber", "\u00a0", openapi.ErrorCodeFieldRequired},
 		"null":           {"serial", nil, openapi.ErrorCodeFieldRequired},
 		"long text":      {"unitNumber", strings.Repeat("U", 51), openapi.ErrorCodeFieldTooLong},
 		"NUL character":  {"make", "Gen\x00ie", openapi.ErrorCodeFieldInvalid},

@@ -68,12 +68,12 @@ func TestRecordUpgradeFixture(t *testing.T) {
 	steps := recordScenario(t, shop)
 	// A second application of this op would fail with already_voided.
 	operation := steps[slices.IndexFunc(steps, func(current step) bool { return current.name == "voidPayment" })].operation
-	state, err := json.Marshal(clientState{
+	state, err := json.MarshalIndent(clientState{
 		Admin:     shop.Admin.User,
 		Cursor:    shop.Admin.PullPage().Cursor,
 		Operation: operation,
 		Responses: readPaths(shop.Admin, listPaths(steps)),
-	})
+	}, "", "\t")
 	require.NoError(t, err)
 	dump := dumpDatabase(t, shop.Server)
 

@@ -28,7 +28,9 @@ func Start(serverConfig config.Server, db *database.DB, logger *slog.Logger) (st
 	}
 	if !serverConfig.SMTP.IsConfigured() {
 		logger.Warn("SMTP_HOST is not set; the server sends no mail")
-		return startScheduler(db, logger, entries), nil
+		return startScheduler(db, logger, append(entries,
+			entry{name: "discardFallbackEmails", interval: time.Minute, scan: notifications.DiscardFallbackEmails},
+		)), nil
 	}
 
 	queue, err := startMailQueue(serverConfig, db, logger)

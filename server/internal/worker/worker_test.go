@@ -124,3 +124,14 @@ func TestDuePmJobIsCreatedAtStartup(t *testing.T) {
 
 	shop.WaitUntil(`EXISTS (SELECT FROM notifications WHERE kind = 'pm_due')`)
 }
+
+func TestWorkerWithoutARelayLeavesNoBacklogOfFallbackEmails(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	shop.DispatchCall("U-104")
+	shop.Clock.AdvanceTime(time.Minute)
+
+	startWorker(t, shop, config.Server{})
+
+	shop.WaitUntil(`(SELECT email_due_at IS NULL FROM notifications)`)
+}
