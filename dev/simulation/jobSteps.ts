@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { PmJob, ServiceCall } from '../../src/api/schema';
-import { isChecklistComplete } from '../../src/domain/checklists';
 import { canWorkOnJob, getCompletionError, type Job } from '../../src/domain/jobs';
 import { selectChecklistNoteText, selectFindingsText } from '../../src/redux/drafts/selectors';
 import { selectJobPhotos } from '../../src/redux/photos/selectors';
@@ -140,8 +139,12 @@ async function addItem({ phone, ledger }: StepContext, job: PmJob): Promise<void
   ledger.addedItemTexts.push(text);
 }
 
-async function completePmJob({ phone }: StepContext, job: PmJob): Promise<void> {
-  if (isChecklistComplete(job)) {
-    await phone.saveOperation('completePmJob', { jobId: job.id });
+async function completePmJob(
+  { phone }: StepContext,
+  { id: jobId, checklist }: PmJob,
+): Promise<void> {
+  for (const { id: itemId, note } of checklist.filter(({ result }) => !result)) {
+    await phone.saveOperation('answerChecklistItem', { jobId, itemId, result: 'pass', note });
   }
+  await phone.saveOperation('completePmJob', { jobId });
 }

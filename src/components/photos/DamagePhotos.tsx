@@ -10,18 +10,26 @@ import { usePhotoGroup } from './usePhotoGroup';
 interface Props {
   job: Job;
   isReadOnly?: boolean;
+  /** The camera opens after this resolves. */
+  beforeCapture?: () => Promise<void>;
 }
 
 /** Damage photos support a charge to the customer, so they cannot be removed. */
-export function DamagePhotos({ job, isReadOnly }: Props): ReactElement {
+export function DamagePhotos({ job, isReadOnly, beforeCapture }: Props): ReactElement {
   const { photos, addPhoto } = usePhotoGroup(job, 'damage');
+
+  async function capturePhoto(): Promise<void> {
+    await beforeCapture?.();
+    await addPhoto();
+  }
+
   if (isReadOnly) {
     return <PhotoGrid photos={photos} />;
   }
   return (
     <View style={styles.field}>
       <PhotoGrid photos={photos} />
-      <Button variant="secondary" icon={Camera} label="Take photo" onPress={addPhoto} />
+      <Button variant="secondary" icon={Camera} label="Take photo" onPress={capturePhoto} />
     </View>
   );
 }

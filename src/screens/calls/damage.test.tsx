@@ -30,6 +30,23 @@ test('requires a damage note of five characters', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/at least 5 characters/);
 });
 
+test('stores the damage note before the camera opens', async () => {
+  const { phone } = await renderCallDetail();
+  const isStoredAtCapture = new Promise(resolve => {
+    phone.device.camera.capturePhoto = async () => {
+      resolve(await phone.hasStoredText('Bent boom'));
+      return null;
+    };
+  });
+  await pressButton('Customer damage');
+  await enterText('What was damaged?', 'Bent boom');
+
+  await pressButton('Take photo');
+
+  await screen.findByText('Flagged', { includeHiddenElements: true });
+  expect(await isStoredAtCapture).toBe(true);
+});
+
 test('marks damage as reviewed from the inbox', async () => {
   const { shop, call, fetchCall } = await createCallFixture();
   await shop.technician.applyOperation('flagDamage', { jobId: call.id, note: 'Bent boom' });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { fieldLimits } from '../../../api/fieldLimits';
 import type { ServiceCall } from '../../../api/schema';
@@ -17,6 +17,22 @@ export function DamageSheet({ call, isReadOnly }: Props): ReactElement {
   const form = useForm({ defaultValues: { note: call.damageNote } });
   const currentJob = useJob(call.id) ?? call;
   const saveOperation = useSaveOperation();
+  const savedNote = useRef(call.damageNote);
+
+  async function saveNote({ note }: { note: string }): Promise<void> {
+    if (note.trim() !== savedNote.current) {
+      await saveOperation('flagDamage', { jobId: call.id, note: note.trim() });
+      savedNote.current = note.trim();
+      form.reset({ note });
+    }
+  }
+
+  // Android can end the process while the camera is open. After a failed write, submitting reports the failure.
+  async function saveValidNote(): Promise<void> {
+    if (form.getValues('note') !== '' && (await form.trigger())) {
+      await saveNote(form.getValues()).catch(() => {});
+    }
+  }
 
   if (isReadOnly) {
     return (
@@ -32,7 +48,7 @@ export function DamageSheet({ call, isReadOnly }: Props): ReactElement {
       title="Customer damage"
       submitLabel={call.damageFlag ? 'Save changes' : 'Flag damage'}
       successMessage="Damage flagged for the office"
-      onSubmit={({ note }) => saveOperation('flagDamage', { jobId: call.id, note: note.trim() })}
+      onSubmit={saveNote}
     >
       <FormTextField
         control={form.control}
@@ -44,7 +60,7 @@ export function DamageSheet({ call, isReadOnly }: Props): ReactElement {
         multiline
       />
       <Field label="Damage photos">
-        <DamagePhotos job={currentJob} />
+        <DamagePhotos job={currentJob} beforeCapture={saveValidNote} />
       </Field>
     </FormSheet>
   );
