@@ -176,3 +176,19 @@ test.describe('the customer page', () => {
     ]);
   });
 });
+
+test('a colleague’s edit is replaced only after a warning', async ({ page }) => {
+  const { admin, dispatcher } = await createTestShop();
+  const { id } = await createCustomer(admin, 'Ridgeway');
+  await signInToOffice(page, dispatcher, `/customers/${id}`);
+  await page.getByRole('button', { name: 'Edit' }).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByLabel('Name').fill('Ridgeway Builders');
+  await admin.applyOperation('saveCustomer', { id, name: 'Ridgeway Homes' });
+
+  await dialog.getByRole('button', { name: 'Save' }).click();
+  await expect(dialog.getByRole('alert')).toContainText('Someone else changed this');
+  await dialog.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Ridgeway Builders' })).toBeVisible();
+});

@@ -1838,6 +1838,7 @@ components:
         - forbidden
         - not_found
         - duplicate_id
+        - record_changed
         - request_timeout
         - body_too_large
         - rate_limited
@@ -2521,7 +2522,10 @@ components:
         - isArchived
         - openCallCount
         - machineCount
+        - version
       properties:
+        version:
+          $ref: "#/components/schemas/Version"
         id:
           $ref: "#/components/schemas/Id"
         name:
@@ -3820,7 +3824,10 @@ components:
         - totalQuantity
         - needsReorder
         - hasNegativeStock
+        - version
       properties:
+        version:
+          $ref: "#/components/schemas/Version"
         id:
           $ref: "#/components/schemas/Id"
         partNumber:
@@ -5308,7 +5315,10 @@ components:
         - name
         - items
         - machineCount
+        - version
       properties:
+        version:
+          $ref: "#/components/schemas/Version"
         id:
           $ref: "#/components/schemas/Id"
         name:

@@ -120,6 +120,7 @@ components:
         - forbidden
         - not_found
         - duplicate_id
+        - record_changed
         - request_timeout
         - body_too_large
         - rate_limited

@@ -87,8 +87,10 @@ components:
           isArchived,
           openCallCount,
           machineCount,
+          version,
         ]
       properties:
+        version: { $ref: '#/components/schemas/Version' }
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         billingAddress: { type: string }

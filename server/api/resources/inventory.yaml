@@ -109,8 +109,10 @@ components:
           totalQuantity,
           needsReorder,
           hasNegativeStock,
+          version,
         ]
       properties:
+        version: { $ref: '#/components/schemas/Version' }
         id: { $ref: '#/components/schemas/Id' }
         partNumber: { type: string }
         name: { type: string }

@@ -116,8 +116,9 @@ components:
     TemplateSort: { type: string, enum: [name, itemCount, machineCount] }
     TemplateListItem:
       type: object
-      required: [id, name, items, machineCount]
+      required: [id, name, items, machineCount, version]
       properties:
+        version: { $ref: '#/components/schemas/Version' }
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
         items: { type: array, items: { $ref: '#/components/schemas/TemplateItem' } }

@@ -43,6 +43,7 @@ func New(serverConfig config.Server, db *database.DB, logger *slog.Logger) (*App
 		Outbox:           outbox.NewProcessor(db, apiContract),
 		Hub:              push.NewHub(db, authenticator, logger),
 		Photos:           photoStore,
+		RequestLimiter:   httpapi.NewRequestLimiter(),
 		RequestDurations: newRequestHistogram(),
 	}
 	handler, err := httpapi.NewRouter(api)

@@ -13,6 +13,9 @@ import (
 
 // SaveCustomer creates a customer or replaces its fields. Names are unique without regard to case.
 func SaveCustomer(ctx context.Context, tx *database.CompanyTx, payload openapi.SaveCustomerPayload) error {
+	if err := tx.RequireBaseVersion(ctx, database.Customers, payload.ID); err != nil {
+		return err
+	}
 	if err := validateSiteContacts(openapi.GetValue(payload.Sites), openapi.GetValue(payload.Contacts)); err != nil {
 		return err
 	}

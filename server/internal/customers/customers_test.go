@@ -27,10 +27,10 @@ func TestSaveReplacesTheCustomersFields(t *testing.T) {
 		Sites:            []openapi.CustomerSite{{ID: uuid.New(), Name: "Pier 4", ContactID: &contact.ID}},
 	}
 
-	shop.Dispatcher.ApplyOperation("saveCustomer", apitest.Object{
+	expected.Version = shop.Dispatcher.ApplyOperation("saveCustomer", apitest.Object{
 		"id": expected.ID, "name": expected.Name, "billingAddress": expected.BillingAddress, "billingEmail": expected.BillingEmail,
 		"paymentTermsDays": 0, "isTaxExempt": true, "contacts": expected.Contacts, "sites": expected.Sites,
-	})
+	}).Customers[0].Version
 
 	require.Equal(t, expected, getCustomer(shop, expected.ID))
 }

@@ -10,7 +10,7 @@ import (
 )
 
 const selectDetails = `
-	SELECT id, name, billing_address, billing_email, payment_terms_days, is_tax_exempt, contacts, sites, is_archived,
+	SELECT id, name, billing_address, billing_email, payment_terms_days, is_tax_exempt, contacts, sites, is_archived, version,
 		(SELECT count(*) FROM jobs
 			WHERE company_id = $1 AND customer_id = customers.id AND closed_at IS NULL) AS open_call_count,
 		(SELECT count(*) FROM machines

@@ -9,6 +9,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"wrenchline/server/internal/apperror"
+	"wrenchline/server/internal/openapi"
 )
 
 // MaxRecordsPerTx is the most synced records that one transaction may write.
@@ -72,6 +75,21 @@ func (tx *CompanyTx) MarkAffected(collection Collection, ids ...uuid.UUID) {
 			tx.AffectedIDs[collection] = append(tx.AffectedIDs[collection], id)
 		}
 	}
+}
+
+// RequireBaseVersion keeps an operation that replaces a whole record from undoing a change that its user has
+// not seen. A baseVersion of 0 skips the check.
+func (tx *CompanyTx) RequireBaseVersion(ctx context.Context, collection Collection, id uuid.UUID) error {
+	if tx.Origin.BaseVersion == 0 {
+		return nil
+	}
+	newerVersions, err := QueryValues[int64](ctx, tx,
+		`SELECT version FROM `+string(collection)+` WHERE company_id = $1 AND id = $2 AND version > $3`,
+		tx.CompanyID, id, tx.Origin.BaseVersion)
+	if len(newerVersions) > 0 {
+		return apperror.New(openapi.ErrorCodeRecordChanged, "record %s changed after baseVersion %d", id, tx.Origin.BaseVersion)
+	}
+	return err
 }
 
 // QueueBeforeCommit defers a statement to the round trip that commits, which shortens the time that the

@@ -48,6 +48,9 @@ func (s *Server) checkRequest(c *gin.Context, route *contract.Route) error {
 			return err
 		}
 		c.Set(actorKey, actor)
+		if err := s.RequestLimiter.admitRequest(actor.UserID); err != nil {
+			return err
+		}
 		if !actor.HasRole(route.MinimumRole) {
 			return apperror.New(openapi.ErrorCodeForbidden, "route requires role %s", route.MinimumRole)
 		}

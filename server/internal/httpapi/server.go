@@ -35,6 +35,7 @@ type Server struct {
 	Outbox           *outbox.Processor
 	Hub              *push.Hub
 	Photos           *photos.Store
+	RequestLimiter   *RequestLimiter
 	RequestDurations *prometheus.HistogramVec
 }
 

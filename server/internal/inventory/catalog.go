@@ -11,6 +11,9 @@ import (
 
 // SaveCatalogPart creates or replaces one catalog entry.
 func SaveCatalogPart(ctx context.Context, tx *database.CompanyTx, payload openapi.SaveCatalogPartPayload) error {
+	if err := tx.RequireBaseVersion(ctx, database.CatalogParts, payload.ID); err != nil {
+		return err
+	}
 	tx.MarkAffected(database.CatalogParts, payload.ID)
 	return SaveCatalogParts(ctx, tx, []openapi.SaveCatalogPartPayload{payload})
 }

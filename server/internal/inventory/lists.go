@@ -11,7 +11,7 @@ import (
 
 const inventoryPartsSQL = `
 	SELECT * FROM (
-		SELECT id, part_number, name, barcode, unit, is_fluid, is_archived, cost_cents, price_cents, reorder_point,
+		SELECT id, part_number, name, barcode, unit, is_fluid, is_archived, cost_cents, price_cents, reorder_point, version,
 			coalesce(sum(quantity) FILTER (WHERE truck_user_id IS NULL), 0) AS shop_quantity,
 			coalesce(sum(quantity) FILTER (WHERE truck_user_id IS NOT NULL), 0) AS truck_quantity,
 			coalesce(sum(quantity), 0) AS total_quantity,

@@ -21,6 +21,9 @@ var templateSortColumns = map[openapi.TemplateSort][]string{
 // SaveTemplate creates a template or replaces its content, which restores an archived one. Existing PM jobs
 // keep their checklists.
 func SaveTemplate(ctx context.Context, tx *database.CompanyTx, payload openapi.SaveTemplatePayload) error {
+	if err := tx.RequireBaseVersion(ctx, database.Templates, payload.ID); err != nil {
+		return err
+	}
 	for index, item := range payload.Items {
 		payload.Items[index].Text = strings.TrimSpace(item.Text)
 	}
@@ -61,7 +64,7 @@ func ListTemplates(
 ) (openapi.TemplatePage, error) {
 	items, totalCount, err := database.QueryPage[openapi.TemplateListItem](ctx, q, database.PageQuery{
 		SQL: `
-			SELECT id, name, items, coalesce(schedule_count, 0) AS machine_count
+			SELECT id, name, items, version, coalesce(schedule_count, 0) AS machine_count
 			FROM pm_templates LEFT JOIN (
 				SELECT template_id, count(*) AS schedule_count FROM pm_schedule_states WHERE company_id = $1 AND is_active GROUP BY template_id
 			) AS usage ON template_id = id

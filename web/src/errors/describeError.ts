@@ -12,6 +12,8 @@ export type ErrorMessages = Partial<Record<ErrorCode, string>>;
 
 /** Words the codes that only the office meets, and overrides the phone's wording. */
 const OFFICE_MESSAGES: ErrorMessages = {
+  record_changed:
+    'Someone else changed this while you were editing. Cancel to see their changes, or save again to replace them.',
   ...accountErrors,
   ...billingErrors,
   ...customerErrors,

@@ -13,7 +13,7 @@ import { useApiMutation } from './useApiMutation';
 import { useDeviceId } from './useSession';
 
 interface SendOptions {
-  /** The version of the job that the user was looking at. */
+  /** The version of the record that the user was looking at. */
   baseVersion?: number;
   successMessage?: string;
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { CustomerDetail } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog } from '../../../components';
-import { useCompany, useNewId, useOperation } from '../../../hooks';
+import { useCompany, useNewId, useRecordSave } from '../../../hooks';
 import { buildBlankCustomer, getCustomerValues, type CustomerValues } from '../customerValues';
 import { formatPaymentTerms } from '../paymentTerms';
 import { ContactFields } from './ContactFields';
@@ -20,13 +20,13 @@ interface Props {
 export function CustomerDialog({ customer, onSaved, onClose }: Props): ReactNode {
   const company = useCompany();
   const newId = useNewId();
-  const saveCustomer = useOperation('saveCustomer');
+  const saveCustomer = useRecordSave('saveCustomer', customer?.version, 'Customer saved');
   const form = useForm<CustomerValues>({
     initialValues: customer ? getCustomerValues(customer) : buildBlankCustomer(newId),
   });
 
   async function submitCustomer(values: CustomerValues): Promise<void> {
-    await saveCustomer.send(values, { successMessage: 'Customer saved' });
+    await saveCustomer(values);
     onSaved?.(values.id);
   }
 

@@ -9,7 +9,8 @@ interface Props {
   template: TemplateListItem;
 }
 
-export function TemplateActions({ template: { id, name, items, machineCount } }: Props): ReactNode {
+export function TemplateActions({ template }: Props): ReactNode {
+  const { id, name, items, machineCount } = template;
   const [dialog, setDialog] = useState<'edit' | 'duplicate' | 'archive' | null>(null);
   const archiveTemplate = useOperation('archiveTemplate');
   const closeDialog = (): void => setDialog(null);
@@ -31,7 +32,7 @@ export function TemplateActions({ template: { id, name, items, machineCount } }:
         </Menu.Item>
       </ActionMenu>
       {dialog === 'edit' && (
-        <TemplateDialog templateId={id} initialValues={{ name, items }} onClose={closeDialog} />
+        <TemplateDialog template={template} initialValues={{ name, items }} onClose={closeDialog} />
       )}
       {dialog === 'duplicate' && (
         <TemplateDialog initialValues={{ name: `${name} copy`, items }} onClose={closeDialog} />

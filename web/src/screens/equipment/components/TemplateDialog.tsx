@@ -2,8 +2,9 @@ import { Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
+import type { TemplateListItem } from '../../../../../src/api/schema';
 import { FormDialog } from '../../../components';
-import { useNewId, useOperation } from '../../../hooks';
+import { useNewId, useRecordSave } from '../../../hooks';
 import {
   createItem,
   removeBlankItems,
@@ -14,31 +15,28 @@ import { TemplateItemFields } from './TemplateItemFields';
 
 interface Props {
   /** Omit it to create a template. */
-  templateId?: string;
+  template?: TemplateListItem;
   initialValues?: TemplateValues;
   onClose(): void;
 }
 
 export function TemplateDialog({
-  templateId,
+  template,
   initialValues = { name: '', items: [createItem()] },
   onClose,
 }: Props): ReactNode {
   const newId = useNewId();
-  const saveTemplate = useOperation('saveTemplate');
+  const saveTemplate = useRecordSave('saveTemplate', template?.version, 'Template saved');
   const form = useForm<TemplateValues>({ initialValues, validate: validateTemplate });
 
   return (
     <FormDialog
-      title={templateId ? 'Edit template' : 'New template'}
+      title={template ? 'Edit template' : 'New template'}
       size="xl"
       submitLabel="Save template"
       form={form}
       onSubmit={({ name, items }) =>
-        saveTemplate.send(
-          { id: templateId ?? newId, name, items: removeBlankItems(items) },
-          { successMessage: 'Template saved' },
-        )
+        saveTemplate({ id: template?.id ?? newId, name, items: removeBlankItems(items) })
       }
       onClose={onClose}
     >
@@ -50,7 +48,7 @@ export function TemplateDialog({
         {...form.getInputProps('name')}
       />
       <TemplateItemFields form={form} />
-      {templateId && (
+      {template && (
         <Text c="dimmed">Changes apply to new PM jobs. Open ones keep their checklists.</Text>
       )}
     </FormDialog>

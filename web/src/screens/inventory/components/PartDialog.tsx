@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { InventoryPart, SaveCatalogPartPayload } from '../../../../../src/api/schema';
 import { PART_UNITS } from '../../../../../src/domain/parts';
 import { DecimalInput, FormDialog, MoneyInput } from '../../../components';
-import { useNewId, useOperation } from '../../../hooks';
+import { useNewId, useRecordSave } from '../../../hooks';
 
 interface Props {
   /** Omit it to create a part. */
@@ -15,7 +15,7 @@ interface Props {
 
 export function PartDialog({ part, onSaved, onClose }: Props): ReactNode {
   const newId = useNewId();
-  const saveCatalogPart = useOperation('saveCatalogPart');
+  const saveCatalogPart = useRecordSave('saveCatalogPart', part?.version, 'Part saved');
   const form = useForm<SaveCatalogPartPayload>({
     initialValues: {
       id: part?.id ?? newId,
@@ -32,7 +32,7 @@ export function PartDialog({ part, onSaved, onClose }: Props): ReactNode {
   });
 
   async function submitPart(values: SaveCatalogPartPayload): Promise<void> {
-    await saveCatalogPart.send(values, { successMessage: 'Part saved' });
+    await saveCatalogPart(values);
     onSaved?.(values.id);
   }
 
