@@ -16,7 +16,7 @@ const MARKUP = 1.5;
 
 const PARTS: SamplePart[] = [
   ['OF-3349', 'Engine oil filter', 'ea', 1140, 125, 12],
-  ['FF-5421', 'Fuel filter with separator', 'ea', 2460, 34, 6],
+  ['FF-5421', 'Fuel filter with separator', 'ea', 2460, 44, 6],
   ['AF-2504', 'Primary air filter', 'ea', 3180, 4, 6],
   ['HH-0848', 'Hydraulic hose, 1/2 in by 48 in', 'ea', 4420, 44, 6],
   ['HV-2210', 'Holding valve cartridge', 'ea', 14800, 26, 4],

@@ -24,7 +24,7 @@ export function MachineScreen(): ReactNode {
           subtitle={machine.description}
           parent={{ label: 'Machines', path: '/machines' }}
           badges={<MachineStatusBadge status={machine.status} />}
-          actions={<MachineActions machine={machine} ownerName={ownerName} />}
+          actions={<MachineActions machine={machine} />}
         >
           <div className={classes.summary}>
             <MachineSection machine={machine} ownerName={ownerName} />

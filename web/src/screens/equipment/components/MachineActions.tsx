@@ -12,10 +12,9 @@ import { MachineDialog } from './MachineDialog';
 
 interface Props {
   machine: Machine;
-  ownerName: string;
 }
 
-export function MachineActions({ machine, ownerName }: Props): ReactNode {
+export function MachineActions({ machine }: Props): ReactNode {
   const [dialog, setDialog] = useState<'edit' | 'label' | 'retire' | null>(null);
   const updateMachine = useOperation('updateMachine');
   const isRetired = machine.status === 'retired';
@@ -59,15 +58,7 @@ export function MachineActions({ machine, ownerName }: Props): ReactNode {
       >
         Edit
       </Button>
-      {!isRetired && (
-        <NewCallButton
-          initialValues={{
-            machineId: machine.id,
-            customerId: machine.ownerCustomerId,
-            customerName: ownerName,
-          }}
-        />
-      )}
+      {!isRetired && <NewCallButton initialValues={{ machineId: machine.id }} />}
       {dialog === 'edit' && <MachineDialog machine={machine} onClose={closeDialog} />}
       {dialog === 'label' && <LabelDialog machineIds={[machine.id]} onClose={closeDialog} />}
       {dialog === 'retire' && (

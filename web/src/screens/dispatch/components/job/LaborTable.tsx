@@ -1,12 +1,11 @@
-import { Badge, Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Badge, Text } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import type { JobDetail, LaborEntry } from '../../../../../../src/api/schema';
 import { formatMinutes } from '../../../../../../src/domain/formatMinutes';
 import { sumLaborMinutes } from '../../../../../../src/domain/labor';
 import { formatDecimal } from '../../../../../../src/domain/numbers';
-import { LocalTable, type Column } from '../../../../components';
+import { DialogButton, LocalTable, type Column } from '../../../../components';
 import { getJobRecord } from '../../jobDetail';
 import { LaborDialog } from '../dialogs/LaborDialog';
 import { LaborActions } from './LaborActions';
@@ -16,31 +15,27 @@ interface Props {
 }
 
 export function LaborTable({ detail }: Props): ReactNode {
-  const [isAdding, addDialog] = useDisclosure();
   const { laborEntries } = getJobRecord(detail);
 
   return (
-    <>
-      <LocalTable
-        title="Labor"
-        columns={buildColumns(detail)}
-        rows={laborEntries}
-        emptyMessage="No time recorded."
-        actions={
-          !detail.isInvoiced && (
-            <Button variant="default" leftSection={<Plus size={16} />} onClick={addDialog.open}>
-              Add labor
-            </Button>
-          )
-        }
-        footer={
-          laborEntries.length > 1 && (
-            <Text fw={700}>Total {formatMinutes(sumLaborMinutes(laborEntries))}</Text>
-          )
-        }
-      />
-      {isAdding && <LaborDialog job={detail.summary} onClose={addDialog.close} />}
-    </>
+    <LocalTable
+      title="Labor"
+      columns={buildColumns(detail)}
+      rows={laborEntries}
+      emptyMessage="No time recorded."
+      actions={
+        !detail.isInvoiced && (
+          <DialogButton label="Add labor" leftSection={<Plus size={16} />}>
+            {onClose => <LaborDialog job={detail.summary} onClose={onClose} />}
+          </DialogButton>
+        )
+      }
+      footer={
+        laborEntries.length > 1 && (
+          <Text fw={700}>Total {formatMinutes(sumLaborMinutes(laborEntries))}</Text>
+        )
+      }
+    />
   );
 }
 

@@ -1,10 +1,9 @@
-import { ActionIcon, Button, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { ActionIcon, Text } from '@mantine/core';
 import { Plus, Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import type { JobDetail, PartUsage } from '../../../../../../src/api/schema';
 import { formatDecimal } from '../../../../../../src/domain/numbers';
-import { ConfirmationDialog, LocalTable, type Column } from '../../../../components';
+import { ConfirmationDialog, DialogButton, LocalTable, type Column } from '../../../../components';
 import { useOperation } from '../../../../hooks';
 import { getJobRecord } from '../../jobDetail';
 import { PartDialog } from '../dialogs/PartDialog';
@@ -15,7 +14,6 @@ interface Props {
 
 export function PartsTable({ detail }: Props): ReactNode {
   const { summary: job } = detail;
-  const [isAdding, addDialog] = useDisclosure();
   const [partToRemove, setPartToRemove] = useState<PartUsage | null>(null);
   const removePart = useOperation('removePart');
 
@@ -28,13 +26,12 @@ export function PartsTable({ detail }: Props): ReactNode {
         emptyMessage="No parts used."
         actions={
           !detail.isInvoiced && (
-            <Button variant="default" leftSection={<Plus size={16} />} onClick={addDialog.open}>
-              Add part
-            </Button>
+            <DialogButton label="Add part" leftSection={<Plus size={16} />}>
+              {onClose => <PartDialog job={job} onClose={onClose} />}
+            </DialogButton>
           )
         }
       />
-      {isAdding && <PartDialog job={job} onClose={addDialog.close} />}
       {partToRemove && (
         <ConfirmationDialog
           title={`Remove ${partToRemove.name}?`}
