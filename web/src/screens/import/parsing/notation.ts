@@ -10,7 +10,7 @@ export interface Notation {
   decimalSeparator: DecimalSeparator;
 }
 
-export interface CellText {
+interface CellText {
   line: number;
   text: string;
 }
