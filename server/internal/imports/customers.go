@@ -5,8 +5,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/google/uuid"
-
 	"wrenchline/server/internal/customers"
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
@@ -47,7 +45,7 @@ func buildCustomer(row openapi.CustomerImportRow, name string) openapi.SaveCusto
 	regionLine := joinNonEmpty(" ", openapi.GetValue(row.Region), openapi.GetValue(row.PostalCode))
 	cityLine := joinNonEmpty(", ", openapi.GetValue(row.City), regionLine)
 	customer := openapi.SaveCustomerPayload{
-		ID:               uuid.New(),
+		ID:               generateID(),
 		Name:             name,
 		BillingAddress:   new(joinNonEmpty("\n", openapi.GetValue(row.BillingAddress), cityLine)),
 		BillingEmail:     row.BillingEmail,
@@ -56,7 +54,7 @@ func buildCustomer(row openapi.CustomerImportRow, name string) openapi.SaveCusto
 	}
 	if row.ContactName != nil || row.ContactPhone != nil || row.ContactEmail != nil {
 		customer.Contacts = &[]openapi.CustomerContact{{
-			ID:    uuid.New(),
+			ID:    generateID(),
 			Name:  openapi.GetValueOr(row.ContactName, defaultContactName),
 			Phone: openapi.GetValue(row.ContactPhone),
 			Email: openapi.GetValue(row.ContactEmail),

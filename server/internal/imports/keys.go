@@ -53,3 +53,8 @@ func matchKeys[Row any](
 		FROM unnest($2::text[]) WITH ORDINALITY AS requested (value, position)
 		ORDER BY position`, companyID, values)
 }
+
+// generateID returns ascending ids, so that a batch writes to few index pages.
+func generateID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}

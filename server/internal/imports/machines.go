@@ -76,7 +76,7 @@ func (m *machineImporter) addMachine(row openapi.MachineImportRow, unitNumber st
 	if errorCode != "" {
 		return newInvalidResult(errorCode, "takenAt")
 	}
-	machineID := uuid.New()
+	machineID := generateID()
 	if row.TemplateID != nil {
 		if result := m.addSchedule(row, machineID); result.Status == openapi.ImportRowStatusInvalid {
 			return result
@@ -94,7 +94,7 @@ func (m *machineImporter) addMachine(row openapi.MachineImportRow, unitNumber st
 		OwnerCustomerID: owner.StoredID,
 	})
 	if row.Hours != nil {
-		m.readings = append(m.readings, equipment.NewReading{ID: uuid.New(), MachineID: machineID, Hours: *row.Hours, TakenAt: takenAt})
+		m.readings = append(m.readings, equipment.NewReading{ID: generateID(), MachineID: machineID, Hours: *row.Hours, TakenAt: takenAt})
 	}
 	return resultNew
 }
@@ -108,7 +108,7 @@ func (m *machineImporter) addSchedule(row openapi.MachineImportRow, machineID uu
 		return newInvalidResult(errorCode, "lastDoneAt")
 	}
 	m.schedules = append(m.schedules, openapi.CreateSchedulePayload{
-		ID:            uuid.New(),
+		ID:            generateID(),
 		MachineID:     machineID,
 		TemplateID:    *row.TemplateID,
 		IntervalHours: row.IntervalHours,

@@ -4,8 +4,6 @@ import (
 	"context"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/inventory"
 	"wrenchline/server/internal/openapi"
@@ -44,7 +42,7 @@ func (p *partImporter) AddRows(ctx context.Context, q database.Querier, rows []o
 func (p *partImporter) addPart(row openapi.PartImportRow, partNumber string) {
 	unit := openapi.GetValueOr(row.Unit, openapi.PartUnitEa)
 	part := openapi.SaveCatalogPartPayload{
-		ID:           uuid.New(),
+		ID:           generateID(),
 		PartNumber:   partNumber,
 		Name:         row.Name,
 		Unit:         unit,

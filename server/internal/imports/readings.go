@@ -4,8 +4,6 @@ import (
 	"context"
 	"time"
 
-	"github.com/google/uuid"
-
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/equipment"
 	"wrenchline/server/internal/maintenance"
@@ -45,7 +43,7 @@ func (r *readingImporter) AddRows(
 		case errorCode != "":
 			results[index] = newInvalidResult(errorCode, "takenAt")
 		default:
-			reading := equipment.NewReading{ID: uuid.New(), MachineID: *machineID, Hours: row.Hours, TakenAt: takenAt}
+			reading := equipment.NewReading{ID: generateID(), MachineID: *machineID, Hours: row.Hours, TakenAt: takenAt}
 			candidate := readingCandidate{NewReading: reading, RowIndex: index}
 			if row.TakenAt != nil {
 				candidate.Date = new(takenAt.Format(time.DateOnly))
