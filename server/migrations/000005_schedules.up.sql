@@ -48,7 +48,10 @@ SELECT schedule.*,
     machine.unit_number, machine.description, machine.search_text, machine.last_meter_hours, machine.average_daily_hours,
     NOT schedule.is_archived AND machine.status <> 'retired' AS is_active,
     schedule.last_done_hours + schedule.interval_hours AS next_due_hours,
-    (schedule.last_done_at AT TIME ZONE company.time_zone)::date + schedule.interval_days AS next_due_date
+    -- The CASE skips the costly time zone conversion.
+    CASE WHEN schedule.interval_days IS NOT NULL
+        THEN (schedule.last_done_at AT TIME ZONE company.time_zone)::date + schedule.interval_days
+    END AS next_due_date
 FROM pm_schedules AS schedule
 JOIN companies AS company ON company.id = schedule.company_id
 JOIN machines AS machine ON machine.company_id = schedule.company_id AND machine.id = schedule.machine_id;

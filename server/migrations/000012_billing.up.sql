@@ -101,6 +101,7 @@ CREATE TABLE payments (
     amount_cents  bigint NOT NULL CHECK (amount_cents > 0),
     method        text NOT NULL CHECK (method IN ('check', 'bank_transfer', 'card', 'cash', 'other')),
     reference     text NOT NULL,
+    search_text   text NOT NULL GENERATED ALWAYS AS (lower(reference)) STORED,
     received_date date NOT NULL,
     entry_date    date NOT NULL,
     -- Orders payments that have the same date.

@@ -19,16 +19,16 @@ func ListAccountingLines(ctx context.Context, ledger Ledger, params AccountingPa
 			unit_price_cents, posting.sign * amount_cents AS amount_cents, is_taxable
 		FROM (
 			SELECT *, issue_date AS date, 1 AS sign FROM invoices UNION ALL SELECT *, void_date, -1 FROM invoices
-		) AS posting JOIN (
-			SELECT company_id, invoice_id AS id, sequence_number, kind, description, unit_price_cents, amount_cents, is_taxable,
+		) AS posting, LATERAL (
+			SELECT sequence_number, kind, description, unit_price_cents, amount_cents, is_taxable,
 				CASE kind WHEN 'labor' THEN round(quantity / 60, 6) ELSE quantity END AS quantity,
 				CASE kind WHEN 'labor' THEN 'h' ELSE unit END AS unit
-			FROM invoice_lines
+			FROM invoice_lines WHERE company_id = $1 AND invoice_id = posting.id
 			UNION ALL
-			SELECT company_id, id, NULL, 'tax', 'Tax at ' || trim_scale(tax_rate_percent) || '%', NULL, tax_cents, false, NULL, ''
-			FROM invoices
-		) AS line USING (company_id, id)
-		WHERE company_id = $1 AND posting.date BETWEEN $2 AND $3 AND (kind <> 'tax' OR amount_cents <> 0)`,
+			SELECT NULL, 'tax', 'Tax at ' || trim_scale(tax_rate_percent) || '%', NULL, tax_cents, false, NULL, ''
+			WHERE tax_cents <> 0
+		) AS line
+		WHERE company_id = $1 AND posting.date BETWEEN $2 AND $3`,
 		"number", "is_void", "sequence_number")
 	return openapi.AccountingLinePage{Items: items, TotalCount: totalCount}, err
 }

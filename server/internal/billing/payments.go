@@ -32,7 +32,7 @@ func ListPayments(ctx context.Context, ledger Ledger, params openapi.ListPayment
 	items, totalCount, err := database.QueryPage[openapi.Payment](ctx, ledger, database.PageQuery{
 		SQL: selectPayments + `
 			AND ($2::uuid IS NULL OR customer_id = $2)
-			AND ($3::text IS NULL OR reference ILIKE $3
+			AND ($3::text IS NULL OR payment.search_text LIKE lower($3)
 				OR customer_id IN (SELECT id FROM customers WHERE company_id = $1 AND name ILIKE $3))`,
 		Args:        []any{ledger.companyID, params.CustomerID, database.BuildSearchPattern(params.Search)},
 		SortColumns: []string{"revision"},

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"wrenchline/server/internal/database"
 	"wrenchline/server/internal/openapi"
@@ -20,7 +21,7 @@ type historyPosition struct {
 // ListMachineHistory returns the page of a machine's calls and PM jobs that follows cursor, newest first.
 func ListMachineHistory(
 	ctx context.Context,
-	q database.Querier,
+	db *database.DB,
 	actor database.Actor,
 	machineID uuid.UUID,
 	cursor string,
@@ -31,10 +32,10 @@ func ListMachineHistory(
 			return page, err
 		}
 	}
-	if err := database.RequireRecord(ctx, q, database.Machines, actor.CompanyID, machineID); err != nil {
+	if err := database.RequireRecord(ctx, db, database.Machines, actor.CompanyID, machineID); err != nil {
 		return page, err
 	}
-	positions, err := database.QueryRecords[historyPosition](ctx, q, `
+	positions, err := database.QueryRecords[historyPosition](ctx, db, `
 		SELECT created_at, id FROM jobs
 		WHERE company_id = $1 AND machine_id = $2 AND (created_at, id) < (coalesce($3, timestamptz 'infinity'), $4)
 		ORDER BY created_at DESC, id DESC LIMIT $5`,
@@ -52,9 +53,15 @@ func ListMachineHistory(
 	}
 
 	jobIDs := collectIDs(positions, func(position historyPosition) uuid.UUID { return position.ID })
-	if page.Calls, err = LoadCalls(ctx, q, actor, jobIDs); err != nil {
-		return page, err
-	}
-	page.PmJobs, err = LoadPmJobs(ctx, q, actor, jobIDs)
+	var loads errgroup.Group
+	loads.Go(func() (err error) {
+		page.Calls, err = LoadCalls(ctx, db, actor, jobIDs)
+		return err
+	})
+	loads.Go(func() (err error) {
+		page.PmJobs, err = LoadPmJobs(ctx, db, actor, jobIDs)
+		return err
+	})
+	err = loads.Wait()
 	return page, err
 }

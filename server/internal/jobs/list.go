@@ -11,9 +11,8 @@ import (
 )
 
 // searchCondition matches the row aliased job, in company $1, against the search pattern $2.
-const searchCondition = `($2::text IS NULL OR EXISTS (
-	SELECT FROM job_list_entries WHERE company_id = $1 AND job_id = job.id AND search_text LIKE lower($2)
-))`
+const searchCondition = `($2::text IS NULL OR
+	(SELECT search_text FROM job_list_entries WHERE company_id = $1 AND job_id = job.id) LIKE lower($2))`
 
 var jobSortColumns = map[openapi.JobSort][]string{
 	openapi.JobSortCreatedAt:    {"created_at", "job_id"},
