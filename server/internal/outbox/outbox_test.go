@@ -3,6 +3,7 @@ package outbox_test
 import (
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -22,6 +23,26 @@ func TestReplayReturnsTheStoredOutcome(t *testing.T) {
 	actual := apitest.DecodeBody[openapi.OperationResult](shop.Dispatcher.Post("/outbox", operation))
 
 	require.Equal(t, expected, actual)
+}
+
+// A receipt has no id of its own, so its replay fails only in the commit batch.
+func TestConcurrentReplaysOfAReceiptAddStockOnce(t *testing.T) {
+	t.Parallel()
+	shop := apitest.NewShop(t)
+	partID := shop.CreateCatalogPart("HF-1").ID
+	operation := shop.Dispatcher.BuildOperation("receiveStock", apitest.Object{"catalogPartId": partID, "quantity": 5})
+	responses := make([]apitest.Response, 8)
+
+	var requests sync.WaitGroup
+	for index := range responses {
+		requests.Go(func() { responses[index] = shop.Dispatcher.Post("/outbox", operation) })
+	}
+	requests.Wait()
+
+	for _, response := range responses {
+		response.RequireStatus(http.StatusOK)
+	}
+	require.Equal(t, 5.0, shop.GetStock(partID).Part.TotalQuantity)
 }
 
 func TestOperationIDCannotBeReusedForAnotherPayload(t *testing.T) {
