@@ -15,6 +15,7 @@ test.each([
   ['terms', 'Due on receipt', 0],
   ['boolean', 'YES', true],
   ['unit', 'Litres', 'L'],
+  ['identifier', 4006381333931, '4006381333931'],
 ])('reads the %s %j', (type, cell, expected) => {
   expect(CELL_PARSERS[type].parseCell(cell, notation)).toBe(expected);
 });
@@ -25,7 +26,10 @@ test.each([
   ['terms', '2/10 Net 30'],
   ['boolean', 'maybe'],
   ['unit', 'ft'],
+  ['money', '50¢'],
   ['identifier', '1.23457E+11'],
+  ['identifier', '4E+11'],
+  ['identifier', 1234567890123450],
 ])('rejects the %s %j', (type, cell) => {
   expect(CELL_PARSERS[type].parseCell(cell, notation)).toBeNull();
 });

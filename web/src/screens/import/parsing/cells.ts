@@ -18,6 +18,9 @@ interface CellParser {
 
 const BLANK_PATTERN = /^([-–—?*`]*|#?n\/a|null)$/i;
 
+/** A spreadsheet keeps 15 digits of a number and replaces the rest with zeros. */
+const MIN_TRUNCATED_NUMBER = 1e15;
+
 const UNIT_PATTERNS: Record<PartUnit, RegExp> = {
   ea: /^(ea|each|pcs?|pieces?)\.?$/i,
   L: /^(l|ltrs?|lit(er|re)s?)\.?$/i,
@@ -29,7 +32,7 @@ const UNIT_PATTERNS: Record<PartUnit, RegExp> = {
 export const CELL_PARSERS: Record<FieldType, CellParser> = {
   text: { parseCell: String, correction: 'Check this value.' },
   identifier: {
-    parseCell: cell => (/^\d[.,]\d+E\+\d+$/i.test(String(cell)) ? null : String(cell)),
+    parseCell: parseIdentifier,
     correction: 'The spreadsheet has dropped digits. Format the column as text and enter it again.',
   },
   integer: { parseCell: parseInteger, correction: 'Enter a whole number.' },
@@ -70,6 +73,12 @@ export function createCellReader(notation: Notation): CellReader {
 export function isBlankCell(cell: Cell, type: FieldType): boolean {
   const isText = type === 'text' || type === 'identifier';
   return BLANK_PATTERN.test(String(cell)) || (!isText && /^(na|none|unknown)$/i.test(String(cell)));
+}
+
+function parseIdentifier(cell: Cell): string | null {
+  const isTruncated =
+    typeof cell === 'number' ? cell >= MIN_TRUNCATED_NUMBER : /^\d([.,]\d+)?E\+\d+$/i.test(cell);
+  return isTruncated ? null : String(cell);
 }
 
 function parseInteger(cell: Cell): number | null {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { parseDate } from './dates';
 
 test.each([
@@ -37,4 +37,13 @@ test.each([
   '2025-02-05 25:00',
 ])('rejects %j', text => {
   expect(parseDate(text, 'monthFirst')).toBeNull();
+});
+
+test('keeps a time that the browser’s time zone skips on the day of the import', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles').setSystemTime('2026-03-08T20:00:00Z');
+  onTestFinished(() => {
+    vi.unstubAllEnvs().useRealTimers();
+  });
+
+  expect(parseDate('2025-02-05 02:30', 'monthFirst')).toBe('2025-02-05T02:30:00');
 });

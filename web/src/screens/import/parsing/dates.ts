@@ -1,4 +1,4 @@
-import { format, isValid, parse } from 'date-fns';
+import { format, isValid, parse, startOfYear } from 'date-fns';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
@@ -66,8 +66,10 @@ function convertFormat(
   inputPatterns: string[],
   outputPattern: string,
 ): string | null {
+  // A time is parsed on this day, where the browser's time zone must not skip an hour.
+  const referenceDate = startOfYear(new Date());
   for (const pattern of inputPatterns) {
-    const date = parse(text, pattern, new Date());
+    const date = parse(text, pattern, referenceDate);
     // yyyy also accepts two digits, as a year of the first century.
     if (isValid(date) && date.getFullYear() >= MIN_YEAR) {
       return format(date, outputPattern);

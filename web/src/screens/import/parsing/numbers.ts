@@ -37,9 +37,10 @@ export function inferDecimalSeparator(text: string): DecimalSeparator | null {
   return lastSeparator;
 }
 
+/** Keeps the cent sign, so that 50¢ is rejected instead of being read as 50.00. */
 function stripUnits(text: string): string {
   return text
-    .replace(/\p{Sc}|['’]|^\+|(h|hrs?\.?|hours?)$/giu, '')
+    .replace(/(?!¢)\p{Sc}|['’]|^\+|(h|hrs?\.?|hours?)$/giu, '')
     .replace(/^[A-Z]{3} | [A-Z]{3}$/, '')
     .trim();
 }
