@@ -77,6 +77,17 @@ test('an administrator changes a role', async ({ page }) => {
   await expect(page.getByRole('row', { name: 'Marco Ortiz' })).toContainText('Dispatcher');
 });
 
+test('renaming an account keeps a role that was changed meanwhile', async ({ page }) => {
+  await signInToOffice(page, shop.admin, '/accounts');
+  await chooseAccountAction(page, 'Dana Whitfield', 'Edit details and role');
+  await page.getByRole('dialog').getByLabel('Name').fill('Dana Reyes');
+
+  await shop.admin.client.patch(`/users/${shop.dispatcher.id}`, { role: 'technician' });
+  await page.getByRole('button', { name: 'Save account' }).click();
+
+  await expect(page.getByRole('row', { name: 'Dana Reyes' })).toContainText('Technician');
+});
+
 test('the last administrator cannot be disabled', async ({ page }) => {
   await signInToOffice(page, shop.admin, '/accounts');
   await chooseAccountAction(page, shop.admin.name, 'Disable account');

@@ -2,7 +2,12 @@ import { expect, test } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
 import { createEmptyCompany, createMachine, createTestShop } from '../../dev/testing/testShop';
 import { chooseImportFile } from '../support/import';
-import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
+import {
+  chooseOption,
+  dropNextResponse,
+  expectNoAccessibilityViolations,
+  signInToOffice,
+} from '../support/office';
 
 async function openImport(page, kind = 'machines') {
   const admin = await createEmptyCompany();
@@ -18,9 +23,17 @@ async function fetchBody(user, path) {
   return (await user.client.get(path)).data;
 }
 
-test('nothing is stored until the user confirms, and bad lines are skipped by choice', async ({
-  page,
-}) => {
+test('checking rows stores nothing', async ({ page }) => {
+  const admin = await openImport(page);
+  await chooseImportFile(page, 'Unit,Year\nU-104,2021');
+
+  await clickButton(page, 'Check rows');
+
+  await page.getByText('1 new').waitFor();
+  expect((await fetchBody(admin, '/machines')).totalCount).toBe(0);
+});
+
+test('lines with problems are skipped only by choice', async ({ page }) => {
   const admin = await openImport(page);
   await expectNoAccessibilityViolations(page);
   await chooseImportFile(page, 'Unit,Year,Color\nU-104,2021,Blue\nU-105,21,Red\nu-104,2020,Red');
@@ -32,7 +45,6 @@ test('nothing is stored until the user confirms, and bad lines are skipped by ch
     'Lines 2 and 4',
   ]);
   await expect(page.getByRole('button', { name: 'Import 1 machine' })).toBeDisabled();
-  expect((await fetchBody(admin, '/machines')).totalCount).toBe(0);
   await expectNoAccessibilityViolations(page);
 
   await page.getByLabel('Skip 2 lines with problems').check();
@@ -91,7 +103,7 @@ test('an interrupted import continues without duplicates', async ({ page }) => {
   );
   await clickButton(page, 'Check rows');
   await page.getByText('300 new').waitFor();
-  await page.route('**/imports', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '**/imports');
   await clickButton(page, 'Import 300 machines');
   await expect(page.getByRole('alert')).toContainText('reach the server');
 

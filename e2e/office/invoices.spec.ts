@@ -10,6 +10,7 @@ import {
 } from '../support/billing';
 import { waitForMail } from '../support/mail';
 import {
+  dropNextResponse,
   expectNoAccessibilityViolations,
   getOfficeUrl,
   readDownload,
@@ -129,6 +130,20 @@ test('an invoice is emailed to the billing address with its PDF', async ({ page 
   const { text, attachments } = await waitForMail(shop.customer.billingEmail);
   expect(text).toContain(CUSTOMER_NAME);
   expect(await readPdfText(attachments[0].content as ArrayBuffer)).toContain(CUSTOMER_NAME);
+});
+
+test('a recipient who is corrected after a lost response gets the invoice', async ({ page }) => {
+  const recipient = `payables-${shop.customer.billingEmail}`;
+  await signInToOffice(page, shop.dispatcher, `/invoices/${await createInvoice(shop)}`);
+  await dropNextResponse(page, '**/emails');
+  await page.getByRole('button', { name: 'Email' }).click();
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('dialog')).toContainText('reach the server');
+
+  await page.getByLabel('Send to').fill(recipient);
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  expect((await waitForMail(recipient)).attachments).toHaveLength(1);
 });
 
 test('voiding an invoice returns its job to Ready to bill', async ({ page }) => {

@@ -9,7 +9,12 @@ import {
   startTimer,
   uploadScreenshot,
 } from '../support/jobs';
-import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
+import {
+  chooseOption,
+  dropNextResponse,
+  expectNoAccessibilityViolations,
+  signInToOffice,
+} from '../support/office';
 
 const test = baseTest.extend<{ call: ServiceCall; openCallPage(): Promise<void> }>({
   call: async ({ shop, machine }, provideFixture) =>
@@ -93,6 +98,27 @@ test('a cancelled call can be reopened', async ({ page, openCallPage }) => {
   await page.getByRole('button', { name: 'Reopen' }).click();
 
   await expect(page.getByRole('button', { name: 'Reassign' })).toBeVisible();
+});
+
+test('reopening again is not mistaken for the retry of a lost response', async ({
+  page,
+  shop,
+  call,
+  openCallPage,
+}) => {
+  const cancelCall = () =>
+    shop.admin.applyOperation('cancelJob', { jobId: call.id, reason: 'Duplicate' });
+  const reassignButton = page.getByRole('button', { name: 'Reassign' });
+  await cancelCall();
+  await openCallPage();
+  await dropNextResponse(page, '**/outbox');
+  await page.getByRole('button', { name: 'Reopen' }).click();
+  await reassignButton.waitFor();
+  await cancelCall();
+
+  await page.getByRole('button', { name: 'Reopen' }).click();
+
+  await expect(reassignButton).toBeVisible();
 });
 
 test('an unstarted call can be unassigned', async ({ page, openCallPage }) => {

@@ -4,11 +4,11 @@ import { expectNoAccessibilityViolations, signInToOffice } from '../support/offi
 
 test('a checklist item shows its result, note and photo', async ({ page, shop, machine }) => {
   const pmJob = await createFailedPmJob(shop, machine);
-  await uploadScreenshot(page, shop, pmJob, { checklistItemId: pmJob.checklist[0].id });
+  await uploadScreenshot(page, shop, pmJob, { checklistItemId: pmJob.checklist[1].id });
 
   await signInToOffice(page, shop.dispatcher, `/jobs/${pmJob.id}`);
 
-  const item = getSection(page, 'Checklist').getByRole('listitem').first();
+  const item = getSection(page, 'Checklist').getByRole('listitem').last();
   await expect(item).toContainText(/Fail.*Inspect hoses.*Chafed at the frame clamp/);
   await expect(item.getByAltText('Photo 1')).toBeVisible();
   await expectNoAccessibilityViolations(page);

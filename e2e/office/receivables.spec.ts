@@ -9,6 +9,7 @@ import {
 } from '../support/billing';
 import {
   chooseOption,
+  dropNextResponse,
   expectNoAccessibilityViolations,
   readDownload,
   signInToOffice,
@@ -32,6 +33,22 @@ test('a partial payment leaves a balance on the invoice', async ({ page }) => {
   await page.getByLabel('Amount').press('Enter');
 
   await expect(page.getByRole('group', { name: 'Totals' })).toContainText(/Balance due\s*\$70\.00/);
+});
+
+test('a payment is confirmed by its retry after a lost response', async ({ page }) => {
+  await signInToOffice(page, shop.dispatcher, `/invoices/${invoiceId}`);
+  await dropNextResponse(page, '**/outbox');
+  const totals = page.getByRole('group', { name: 'Totals' });
+  await page.getByRole('button', { name: 'Record payment' }).click();
+  await page.getByLabel('Amount').fill('100');
+  await page.getByLabel('Amount').press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('reach the server');
+  await expect(totals).toContainText(/Balance due\s*\$20\.00/);
+
+  await page.getByLabel('Amount').press('Enter');
+
+  await expect(page.getByText('Payment recorded')).toBeVisible();
+  await expect(totals).toContainText(/Balance due\s*\$20\.00/);
 });
 
 test('an invalid amount is marked and stays in the form', async ({ page }) => {

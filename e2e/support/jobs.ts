@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { test as baseTest, type Page } from '@playwright/test';
 import { uploadPhoto } from '../../dev/api/uploadPhoto';
+import { createPmJob } from '../../dev/testing/pmFixtures';
 import { createMachine, createTestShop, type TestShop } from '../../dev/testing/testShop';
 import type { Machine } from '../../src/api/schema';
 import type { Job } from '../../src/domain/jobs';
@@ -47,30 +48,14 @@ export async function uploadScreenshot(
   });
 }
 
-/** Creates a PM job whose first item has failed and whose second is unanswered. */
+/** Creates a PM job whose first item is unanswered and whose second, "Inspect hoses", has failed. */
 export async function createFailedPmJob(shop: TestShop, machine: Machine) {
-  const [templateId, scheduleId, jobId] = [randomUUID(), randomUUID(), randomUUID()];
-  await shop.dispatcher.applyOperation('saveTemplate', {
-    id: templateId,
-    name: '250-hour service',
-    items: ['Inspect hoses', 'Change engine oil'].map(text => ({ id: randomUUID(), text })),
-  });
-  await shop.dispatcher.applyOperation('createSchedule', {
-    id: scheduleId,
-    machineId: machine.id,
-    templateId,
-    intervalHours: 250,
-    assigneeId: shop.technician.id,
-  });
-  const { pmJobs } = await shop.dispatcher.applyOperation('startService', {
-    id: jobId,
-    scheduleId,
-  });
+  const pmJob = await createPmJob(shop, machine);
   await shop.technician.applyOperation('answerChecklistItem', {
-    jobId,
-    itemId: pmJobs[0].checklist[0].id,
+    jobId: pmJob.id,
+    itemId: pmJob.checklist[1].id,
     result: 'fail',
     note: 'Chafed at the frame clamp',
   });
-  return pmJobs[0];
+  return pmJob;
 }

@@ -27,6 +27,11 @@ export async function chooseOption(input: Locator, optionLabel: string) {
   await input.page().getByRole('option', { name: optionLabel }).click();
 }
 
+/** Lets the server commit the next request to `urlPattern`, and fails it in the browser. */
+export async function dropNextResponse(page: Page, urlPattern: string) {
+  await page.route(urlPattern, route => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 /** Clicks `button` and returns the content of the file that it downloads. */
 export async function readDownload(button: Locator) {
   const download = button.page().waitForEvent('download');

@@ -3,6 +3,7 @@ export { DateInput } from './form/DateInput';
 export { DateRangeInputs } from './form/DateRangeInputs';
 export { DateTimeInput } from './form/DateTimeInput';
 export { DecimalInput } from './form/DecimalInput';
+export { getEditedValues } from './form/editedValues';
 export { Form } from './form/Form';
 export { FormDialog } from './form/FormDialog';
 export { MoneyInput } from './form/MoneyInput';

@@ -5,7 +5,6 @@ import { accountErrors } from './accountErrors';
 import { billingErrors } from './billingErrors';
 import { customerErrors } from './customerErrors';
 import { dispatchErrors } from './dispatchErrors';
-import { equipmentErrors } from './equipmentErrors';
 import { inventoryErrors } from './inventoryErrors';
 
 export type ErrorMessages = Partial<Record<ErrorCode, string>>;
@@ -18,7 +17,6 @@ const OFFICE_MESSAGES: ErrorMessages = {
   ...billingErrors,
   ...customerErrors,
   ...dispatchErrors,
-  ...equipmentErrors,
   ...inventoryErrors,
 };
 

@@ -76,13 +76,21 @@ export function useOperation<Name extends OperationName>(op: Name): OperationSen
     }
   }
 
-  return {
-    send,
-    trySend: (payload, options) =>
-      send(payload, options).catch(error => {
-        showErrorToast(error);
-        return null;
-      }),
-    isPending: mutation.isPending,
-  };
+  async function trySend(
+    payload: OperationPayload<Name>,
+    options: SendOptions = {},
+  ): Promise<Changes | null> {
+    // A button outlives its operation, so a press on a newer version is a new action instead of a retry.
+    if (options.baseVersion && options.baseVersion !== unconfirmedOperation.current?.baseVersion) {
+      unconfirmedOperation.current = null;
+    }
+    try {
+      return await send(payload, options);
+    } catch (error) {
+      showErrorToast(error);
+      return null;
+    }
+  }
+
+  return { send, trySend, isPending: mutation.isPending };
 }

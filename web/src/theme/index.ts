@@ -1,4 +1,14 @@
 import { createTheme, type CSSVariablesResolver } from '@mantine/core';
+import type { MouseEvent } from 'react';
+
+/** Mantine hides this button from the keyboard, which has no other way to clear a Select. */
+const CLEAR_BUTTON_PROPS = {
+  tabIndex: 0,
+  'aria-hidden': false,
+  // Clearing unmounts the button, so its input takes the focus first.
+  onClickCapture: (event: MouseEvent) =>
+    event.currentTarget.closest('.mantine-Input-wrapper')?.querySelector('input')?.focus(),
+};
 
 export const theme = createTheme({
   fontFamily: 'Lato, system-ui, sans-serif',
@@ -38,7 +48,13 @@ export const theme = createTheme({
     },
     Notification: { defaultProps: { closeButtonProps: { 'aria-label': 'Dismiss' } } },
     Paper: { defaultProps: { radius: 'lg', shadow: 'xs' } },
-    Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
+    Select: {
+      defaultProps: {
+        allowDeselect: false,
+        checkIconPosition: 'right',
+        clearButtonProps: CLEAR_BUTTON_PROPS,
+      },
+    },
     Text: { defaultProps: { size: 'sm' } },
     Textarea: { defaultProps: { autosize: true, minRows: 3, maxRows: 12 } },
   },

@@ -1,7 +1,7 @@
 import { Alert, Stack } from '@mantine/core';
 import type { FormErrors, UseFormReturnType } from '@mantine/form';
 import { CircleAlert } from 'lucide-react';
-import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { useState, type KeyboardEvent, type ReactNode, type SyntheticEvent } from 'react';
 import { getApiError } from '../../../../src/api/errors';
 import { describeError, describeFieldError } from '../../errors/describeError';
 import { collectInputErrors, findInputs } from './inputErrors';
@@ -61,7 +61,7 @@ export function Form<Values>({ form, onSubmit, footer, children }: FormProps<Val
   }
 
   return (
-    <form noValidate onSubmit={handleSubmit}>
+    <form noValidate onSubmit={handleSubmit} onKeyDown={preventSubmitFromOpenSelect}>
       <Stack gap="md">
         {children}
         {errorMessage && (
@@ -73,4 +73,14 @@ export function Form<Values>({ form, onSubmit, footer, children }: FormProps<Val
       </Stack>
     </form>
   );
+}
+
+/** A Select's search text is not its value, so Enter would submit the previous choice. */
+function preventSubmitFromOpenSelect(event: KeyboardEvent): void {
+  const isOpenSelect = (event.target as Element).matches(
+    '.mantine-Select-input[aria-expanded=true]',
+  );
+  if (event.key === 'Enter' && isOpenSelect) {
+    event.preventDefault();
+  }
 }

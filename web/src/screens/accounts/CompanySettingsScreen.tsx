@@ -2,12 +2,11 @@ import { Box, Button, Group } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { CompanySettings, CompanySettingsPatch } from '../../../../src/api/schema';
-import { Form, NavigationGuard, Page } from '../../components';
+import { Form, getEditedValues, NavigationGuard, Page } from '../../components';
 import { useApiMutation, useCompany } from '../../hooks';
 import { showSuccessToast } from '../../utils/toasts';
 import { BillingSettings } from './components/BillingSettings';
 import { CompanyDetails } from './components/CompanyDetails';
-import { buildSettingsPatch } from './settingsValues';
 
 export function CompanySettingsScreen(): ReactNode {
   const company = useCompany();
@@ -16,8 +15,9 @@ export function CompanySettingsScreen(): ReactNode {
     client.patch('/company', patch),
   );
 
-  async function submitSettings(values: CompanySettings): Promise<void> {
-    await updateSettings.mutateAsync(buildSettingsPatch(form.getInitialValues(), values));
+  async function submitSettings(): Promise<void> {
+    // laborRateCents is required once it has a value, so an edit never makes it null.
+    await updateSettings.mutateAsync(getEditedValues(form) as CompanySettingsPatch);
     showSuccessToast('Settings saved');
   }
 

@@ -1,17 +1,4 @@
 import type { ComboboxItem } from '@mantine/core';
-import type { CompanySettings, CompanySettingsPatch } from '../../../../src/api/schema';
-
-/** Holds only the edited fields, so that saving keeps what another administrator changed meanwhile. */
-export function buildSettingsPatch(
-  initial: CompanySettings,
-  edited: CompanySettings,
-): CompanySettingsPatch {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([field, value]) => value !== initial[field as keyof CompanySettings],
-    ),
-  );
-}
 
 /** Browsers omit aliases such as UTC, so the list also takes the company's current zone. */
 export function listTimeZoneOptions(currentZone: string): ComboboxItem[] {

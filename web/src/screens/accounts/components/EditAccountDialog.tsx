@@ -1,7 +1,7 @@
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { Account, NewUser } from '../../../../../src/api/schema';
-import { FormDialog } from '../../../components';
+import { FormDialog, getEditedValues } from '../../../components';
 import { showSuccessToast } from '../../../utils/toasts';
 import { useAccountUpdate } from '../useAccountUpdate';
 import { AccountFields } from './AccountFields';
@@ -17,8 +17,8 @@ export function EditAccountDialog({ account, onClose }: Props): ReactNode {
     initialValues: { name: account.name, email: account.email ?? '', role: account.role },
   });
 
-  async function submitAccount(values: NewUser): Promise<void> {
-    await updateAccount.mutateAsync(values);
+  async function submitAccount(): Promise<void> {
+    await updateAccount.mutateAsync(getEditedValues(form));
     showSuccessToast('Account saved');
   }
 

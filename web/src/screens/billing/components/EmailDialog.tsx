@@ -1,6 +1,7 @@
 import { Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
+import { v5 as deriveUuid } from 'uuid';
 import type { Invoice, InvoiceEmailRequest } from '../../../../../src/api/schema';
 import { FormDialog } from '../../../components';
 import { useApiMutation, useNewId } from '../../../hooks';
@@ -21,7 +22,8 @@ export function EmailDialog({ invoice, onClose }: Props): ReactNode {
   );
 
   async function submitEmail(request: InvoiceEmailRequest): Promise<void> {
-    await emailInvoice.mutateAsync(request);
+    // The server ignores a repeated id, so a corrected recipient needs its own.
+    await emailInvoice.mutateAsync({ ...request, id: deriveUuid(request.recipient, request.id) });
     showSuccessToast(`Sending the invoice to ${request.recipient}`);
   }
 

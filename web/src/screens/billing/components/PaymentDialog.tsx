@@ -1,6 +1,6 @@
 import { Select, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { InvoiceSummary } from '../../../../../src/api/schema';
 import { CustomerPicker, DateInput, FormDialog, MoneyInput } from '../../../components';
@@ -22,6 +22,8 @@ export function PaymentDialog({ customerId, invoice, onClose }: Props): ReactNod
   const id = useNewId();
   const { companyDate } = useCompany();
   const recordPayment = useOperation('recordPayment');
+  // A payment whose response was lost lowers the balance, and its retry must be the same operation.
+  const [openedInvoice] = useState(invoice);
   const form = useForm<PaymentValues>({
     initialValues: {
       customerId: customerId ?? null,
@@ -44,7 +46,7 @@ export function PaymentDialog({ customerId, invoice, onClose }: Props): ReactNod
         method: values.method,
         reference: values.reference,
         receivedDate: values.receivedDate,
-        allocations: buildAllocations(values, invoice),
+        allocations: buildAllocations(values, openedInvoice),
       },
       { successMessage: 'Payment recorded' },
     );

@@ -3,7 +3,7 @@ import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { CreateMachinePayload, Machine } from '../../../../../src/api/schema';
-import { CustomerPicker, DecimalInput, FormDialog } from '../../../components';
+import { CustomerPicker, DecimalInput, FormDialog, getEditedValues } from '../../../components';
 import { useApiQuery, useNewId, useOperation } from '../../../hooks';
 
 const LIMITS = fieldLimits.CreateMachinePayload;
@@ -43,12 +43,8 @@ export function MachineDialog({
 
   async function saveMachine(values: MachineValues): Promise<void> {
     if (machine) {
-      // Sending only the edited fields keeps what another user changed meanwhile.
-      const editedValues = Object.fromEntries(
-        Object.entries(values).filter(([path]) => form.isDirty(path)),
-      );
       await updateMachine.send(
-        { machineId: machine.id, ...editedValues },
+        { machineId: machine.id, ...getEditedValues(form) },
         { successMessage: 'Machine saved' },
       );
     } else {

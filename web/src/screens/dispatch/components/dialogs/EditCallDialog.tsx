@@ -1,7 +1,7 @@
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import type { ServiceCall } from '../../../../../../src/api/schema';
-import { FormDialog } from '../../../../components';
+import { FormDialog, getEditedValues } from '../../../../components';
 import { useOperation } from '../../../../hooks';
 import type { CallValues } from '../../callValues';
 import { CallFields } from './CallFields';
@@ -15,14 +15,10 @@ export function EditCallDialog({ call, onClose }: Props): ReactNode {
   const updateCall = useOperation('updateCall');
   const form = useForm<CallValues>({ initialValues: call });
 
-  // Sending only the edited fields keeps what another dispatcher has changed meanwhile.
-  async function submitChanges(values: CallValues): Promise<void> {
-    const changes = Object.entries(values).filter(([field]) => form.isDirty(field));
-    if (changes.length > 0) {
-      await updateCall.send(
-        { ...Object.fromEntries(changes), jobId: call.id },
-        { successMessage: 'Call saved' },
-      );
+  async function submitChanges(): Promise<void> {
+    const changes = getEditedValues(form);
+    if (Object.keys(changes).length > 0) {
+      await updateCall.send({ ...changes, jobId: call.id }, { successMessage: 'Call saved' });
     }
   }
 

@@ -1,9 +1,10 @@
 import { Button, Menu } from '@mantine/core';
-import { ChevronDown, Pencil } from 'lucide-react';
+import { Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import type { JobDetail } from '../../../../../../src/api/schema';
 import { isJobOpen } from '../../../../../../src/domain/jobs';
+import { ActionMenu } from '../../../../components';
 import { useOperation } from '../../../../hooks';
 import { AssignDialog } from '../dialogs/AssignDialog';
 import { CancelDialog } from '../dialogs/CancelDialog';
@@ -27,34 +28,27 @@ export function JobActions({ detail: { summary: job, call, isInvoiced } }: Props
 
   return (
     <>
-      <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
-        <Menu.Target>
-          <Button variant="default" rightSection={<ChevronDown size={16} />}>
-            More
-          </Button>
-        </Menu.Target>
-        <Menu.Dropdown>
-          {call?.status === 'in_progress' && (
-            <Menu.Item onClick={() => setDialogName('hold')}>Put on hold</Menu.Item>
-          )}
-          {call && isOpen && (
-            <Menu.Item onClick={() => setDialogName('complete')}>Complete call</Menu.Item>
-          )}
-          {call && (
-            <Menu.Item onClick={() => setDialogName('damage')}>
-              {call.damageFlag ? 'Edit damage note' : 'Flag customer damage'}
-            </Menu.Item>
-          )}
-          <Menu.Item component={Link} to={`/machines/${job.machineId}`}>
-            Machine history
+      <ActionMenu label="More" isLabelVisible>
+        {call?.status === 'in_progress' && (
+          <Menu.Item onClick={() => setDialogName('hold')}>Put on hold</Menu.Item>
+        )}
+        {call && isOpen && (
+          <Menu.Item onClick={() => setDialogName('complete')}>Complete call</Menu.Item>
+        )}
+        {call && (
+          <Menu.Item onClick={() => setDialogName('damage')}>
+            {call.damageFlag ? 'Edit damage note' : 'Flag customer damage'}
           </Menu.Item>
-          {isOpen && (
-            <Menu.Item color="red" onClick={() => setDialogName('cancel')}>
-              Cancel job
-            </Menu.Item>
-          )}
-        </Menu.Dropdown>
-      </Menu>
+        )}
+        <Menu.Item component={Link} to={`/machines/${job.machineId}`}>
+          Machine history
+        </Menu.Item>
+        {isOpen && (
+          <Menu.Item color="red" onClick={() => setDialogName('cancel')}>
+            Cancel job
+          </Menu.Item>
+        )}
+      </ActionMenu>
       {call?.status === 'on_hold' && (
         <Button
           variant="default"

@@ -1,3 +1,0 @@
-import type { ErrorMessages } from './describeError';
-
-export const equipmentErrors: ErrorMessages = {};
