@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
 import { createTestShop } from '../../dev/testing/testShop';
-import { chooseOption, expectNoAccessibilityViolations, signInToOffice } from '../support/office';
+import {
+  chooseOption,
+  dropNextResponse,
+  expectNoAccessibilityViolations,
+  signInToOffice,
+} from '../support/office';
 
 async function createStockedShop() {
   const shop = await createTestShop();
@@ -59,6 +64,24 @@ test('a transfer moves stock to a truck', async ({ page }) => {
     'Truck: Marco Ortiz',
     '2',
   ]);
+});
+
+test('a receipt edited after a lost response is not recorded twice', async ({ page }) => {
+  const { dispatcher, partPath } = await createStockedShop();
+  await signInToOffice(page, dispatcher, partPath);
+  await page.getByRole('button', { name: 'Receive' }).click();
+  const dialog = page.getByRole('dialog');
+  await dropNextResponse(page, '**/outbox');
+
+  for (const quantity of ['2', '3']) {
+    await dialog.getByLabel('Quantity').fill(quantity);
+    await dialog.getByLabel('Quantity').press('Enter');
+    await expect(dialog.getByRole('alert')).toBeVisible();
+  }
+
+  await expect(dialog.getByRole('alert')).toContainText('already been saved');
+  const { data } = await dispatcher.client.get('/inventory/parts');
+  expect(data.items).toMatchObject([{ totalQuantity: 7 }]);
 });
 
 test('a count replaces the quantity on hand', async ({ page }) => {

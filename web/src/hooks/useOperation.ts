@@ -15,6 +15,8 @@ import { useDeviceId } from './useSession';
 interface SendOptions {
   /** The version of the record that the user was looking at. */
   baseVersion?: number;
+  /** A fixed id applies a form at most once, even if its values change between attempts. */
+  operationId?: string;
   successMessage?: string;
 }
 
@@ -39,14 +41,14 @@ export function useOperation<Name extends OperationName>(op: Name): OperationSen
 
   function buildOperation(
     payload: OperationPayload<Name>,
-    baseVersion: number,
+    { baseVersion = 0, operationId = generateUuid() }: SendOptions,
   ): OutboxOperation<Name> {
     const previous = unconfirmedOperation.current;
     if (previous && JSON.stringify(previous.payload) === JSON.stringify(payload)) {
       return previous;
     }
     return {
-      id: generateUuid(),
+      id: operationId,
       deviceId,
       op,
       baseVersion,
@@ -57,9 +59,9 @@ export function useOperation<Name extends OperationName>(op: Name): OperationSen
 
   async function send(
     payload: OperationPayload<Name>,
-    { baseVersion = 0, successMessage }: SendOptions = {},
+    { successMessage, ...options }: SendOptions = {},
   ): Promise<Changes> {
-    unconfirmedOperation.current = buildOperation(payload, baseVersion);
+    unconfirmedOperation.current = buildOperation(payload, options);
     try {
       const { changes } = await mutation.mutateAsync(unconfirmedOperation.current);
       unconfirmedOperation.current = null;

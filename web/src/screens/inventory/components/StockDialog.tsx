@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { fieldLimits } from '../../../../../src/api/fieldLimits';
 import type { InventoryPart } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog } from '../../../components';
-import { useApiQuery, useOperation } from '../../../hooks';
+import { useApiQuery, useNewId, useOperation } from '../../../hooks';
 import { getTruckUserId, SHOP_LOCATION } from '../locations';
 import { LocationSelect } from './LocationSelect';
 
@@ -43,6 +43,7 @@ export function StockDialog({
   onClose,
 }: Props): ReactNode {
   const labels = LABELS[op];
+  const operationId = useNewId();
   const operation = useOperation(op);
   const levels = useApiQuery('/inventory/parts/{id}', { id: part.id }).data?.levels;
   const form = useForm<StockValues>({
@@ -52,7 +53,7 @@ export function StockDialog({
   async function submitStock({ location, quantity, note }: StockValues): Promise<void> {
     await operation.send(
       { catalogPartId: part.id, truckUserId: getTruckUserId(location), quantity: quantity!, note },
-      { successMessage: labels.success },
+      { operationId, successMessage: labels.success },
     );
   }
 

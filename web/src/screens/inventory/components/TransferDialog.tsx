@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { InventoryPartDetail } from '../../../../../src/api/schema';
 import { DecimalInput, FormDialog } from '../../../components';
 import { describeErrorCode } from '../../../errors/describeError';
-import { useOperation } from '../../../hooks';
+import { useNewId, useOperation } from '../../../hooks';
 import { getTruckUserId, SHOP_LOCATION } from '../locations';
 import { LocationSelect } from './LocationSelect';
 
@@ -18,6 +18,7 @@ interface TransferValues {
 }
 
 export function TransferDialog({ part, levels, onClose }: Props): ReactNode {
+  const operationId = useNewId();
   const transferStock = useOperation('transferStock');
   const form = useForm<TransferValues>({
     initialValues: { source: SHOP_LOCATION, destination: null, quantity: null },
@@ -35,7 +36,7 @@ export function TransferDialog({ part, levels, onClose }: Props): ReactNode {
         toTruckUserId: getTruckUserId(destination!),
         quantity: quantity!,
       },
-      { successMessage: 'Stock transferred' },
+      { operationId, successMessage: 'Stock transferred' },
     );
   }
 

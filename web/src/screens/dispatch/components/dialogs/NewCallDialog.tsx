@@ -1,7 +1,12 @@
 import { Box, Button, Group } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useState, type ReactNode } from 'react';
-import { FormDialog, MachinePicker, TechnicianPicker } from '../../../../components';
+import {
+  FormDialog,
+  MachinePicker,
+  NavigationGuard,
+  TechnicianPicker,
+} from '../../../../components';
 import { useNewId, useOperation } from '../../../../hooks';
 import { showSuccessToast } from '../../../../utils/toasts';
 import { MachineDialog } from '../../../equipment/components/MachineDialog';
@@ -44,11 +49,14 @@ export function NewCallDialog({ initialValues, onClose }: Props): ReactNode {
 
   if (isCreatingMachine) {
     return (
-      <MachineDialog
-        initialUnitNumber={machineSearch}
-        onCreated={machineId => form.setFieldValue('machineId', machineId)}
-        onClose={() => setIsCreatingMachine(false)}
-      />
+      <>
+        <MachineDialog
+          initialUnitNumber={machineSearch}
+          onCreated={machineId => form.setFieldValue('machineId', machineId)}
+          onClose={() => setIsCreatingMachine(false)}
+        />
+        {form.isDirty() && <NavigationGuard message="Discard your changes?" />}
+      </>
     );
   }
 
