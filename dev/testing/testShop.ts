@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   CreateCallPayload,
   CreateMachinePayload,
@@ -22,13 +23,16 @@ export function getTestServerUrl(): string {
 }
 
 /** Creates a company that has only its administrator, and signs the administrator in. */
-export function createEmptyCompany(): Promise<ApiUser> {
+export async function createEmptyCompany(): Promise<ApiUser> {
   const credentials = generateCredentials();
   createCompany(process.env.TEST_DATABASE_URL!, {
     name: 'Summit Rentals',
     timeZone: 'America/Los_Angeles',
     admin: { name: 'Avery Stone', ...credentials },
   });
+  // Jest's first compilation can block the event loop past the server's idle timeout. The delay lets the
+  // HTTP clients discard the connections that closed meanwhile.
+  await sleep(10);
   return signInApiUser(getTestServerUrl(), credentials);
 }
 
