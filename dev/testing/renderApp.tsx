@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
@@ -28,6 +29,9 @@ export async function renderApp(
 ): Promise<TestPhone> {
   const phone = await startPhone(user, device);
   mountApp(phone);
+  // The first render compiles React Native's lazy modules, which can block the event loop past a server's
+  // idle timeout. The delay lets the HTTP client discard the connections that closed meanwhile.
+  await sleep(10);
   return phone;
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   CreateCallPayload,
   CreateMachinePayload,
@@ -23,16 +22,13 @@ export function getTestServerUrl(): string {
 }
 
 /** Creates a company that has only its administrator, and signs the administrator in. */
-export async function createEmptyCompany(): Promise<ApiUser> {
+export function createEmptyCompany(): Promise<ApiUser> {
   const credentials = generateCredentials();
   createCompany(process.env.TEST_DATABASE_URL!, {
     name: 'Summit Rentals',
     timeZone: 'America/Los_Angeles',
     admin: { name: 'Avery Stone', ...credentials },
   });
-  // Jest's first compilation can block the event loop past the server's idle timeout. The delay lets the
-  // HTTP clients discard the connections that closed meanwhile.
-  await sleep(10);
   return signInApiUser(getTestServerUrl(), credentials);
 }
 
